@@ -1,0 +1,82 @@
+const { defineConfig } = require('eslint/config');
+const expo = require('eslint-config-expo/flat');
+const globals = require('globals');
+const typescript = require('typescript-eslint');
+
+const SOURCE = '{app,components,constants,hooks,src}/**/*.{ts,tsx}';
+
+// Imports run one way: a layer may use only those after it.
+const LAYERS = ['app', 'components', 'hooks', 'src', 'constants'];
+const backwardImports = LAYERS.slice(1).map((layer, index) => ({
+  target: `./${layer}`,
+  from: LAYERS.slice(0, index + 1).map((earlier) => `./${earlier}`),
+  message: `Imports run one way: ${LAYERS.join(', ')}.`,
+}));
+
+module.exports = defineConfig([
+  { ignores: ['dist', '.cache', '.expo', 'test-results', 'android', 'ios'] },
+  expo,
+  { files: [SOURCE], extends: [typescript.configs.recommended] },
+  {
+    files: [SOURCE],
+    languageOptions: { parserOptions: { projectService: true } },
+    rules: {
+      '@typescript-eslint/no-floating-promises': 'error',
+      '@typescript-eslint/no-unsafe-assignment': 'error',
+      'import/no-restricted-paths': [
+        'error',
+        {
+          zones: [
+            ...backwardImports,
+            {
+              target: ['./app', './components', './hooks', './src/!(tools)/**/*'],
+              from: './src/tools',
+              message: 'src/tools is for Node only.',
+            },
+            { target: LAYERS.map((layer) => `./${layer}`), from: './__tests__' },
+          ],
+        },
+      ],
+    },
+  },
+  {
+    files: ['{app,components,hooks}/**/*.{ts,tsx}'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          paths: [
+            {
+              name: 'react-native',
+              importNames: ['Text', 'Pressable'],
+              message: 'Use the one in src/ui.',
+            },
+            { name: 'tamagui', importNames: ['Text'], message: 'Use the one in src/ui.' },
+            { name: '@tamagui/lucide-icons', message: 'Use src/ui/icons: this one adds 1.7 MB.' },
+          ],
+        },
+      ],
+    },
+  },
+  {
+    files: ['src/{bengali,search}/**/*.ts'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            {
+              regex: '^(react|expo|@expo|@react-native|tamagui|@tamagui|node:|@/src/ui)',
+              message: 'The app, the build and the benchmarks all run this code.',
+            },
+          ],
+        },
+      ],
+    },
+  },
+  {
+    files: ['__tests__/**', '*.js', 'src/tools/**'],
+    languageOptions: { globals: { ...globals.node, ...globals.jest } },
+  },
+  { files: ['__tests__/**'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
+]);

@@ -1,0 +1,33 @@
+const moduleNameMapper = { '^@/(.*)$': '<rootDir>/$1' };
+
+/** Screens and native glue run twice, once as each phone platform. */
+function phoneProject(platform) {
+  const preset = require(`jest-expo/${platform}/jest-preset`);
+  return {
+    preset: `jest-expo/${platform}`,
+    displayName: platform,
+    testMatch: ['<rootDir>/__tests__/screens/**/*.test.ts?(x)'],
+    resolver: 'react-native-worklets/jest/resolver.js',
+    setupFilesAfterEnv: ['<rootDir>/__tests__/support/phoneSetup.ts'],
+    transformIgnorePatterns: [
+      preset.transformIgnorePatterns[0].replace('(?!(', '(?!(@shopify/flash-list|@gorhom|'),
+      ...preset.transformIgnorePatterns.slice(1),
+    ],
+    moduleNameMapper,
+  };
+}
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      displayName: 'unit',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/__tests__/unit/**/*.test.ts'],
+      transform: { '\\.m?[jt]sx?$': '<rootDir>/__tests__/support/nodeTransform.js' },
+      moduleNameMapper,
+    },
+    phoneProject('ios'),
+    phoneProject('android'),
+  ],
+};

@@ -1,0 +1,38 @@
+export interface Stanza {
+  /** Counts from 1. */
+  readonly index: number;
+  readonly text: string;
+}
+
+export interface Song {
+  readonly id: string;
+  readonly firstLine: string;
+  readonly firstLetter: string;
+  /** The first line as a reader of English would sing it. Every song has one. */
+  readonly latinFirstLine: string;
+  /**
+   * One line of the book per line of text, and a blank line between stanzas. Leading spaces are
+   * the book's indent, and two or more inside a line are its mid-line gap.
+   */
+  readonly lyrics: string;
+  readonly stanzas: readonly Stanza[];
+  /** Laid out line for line as `lyrics`. Only songs that begin with অ have one. */
+  readonly transliteration: string | null;
+  readonly category: string;
+  readonly subCategory: string | null;
+  readonly tala: string | null;
+  readonly raga: string | null;
+  readonly composer: string | null;
+  readonly notationAuthor: string | null;
+  readonly volumeNo: number | null;
+  readonly bengaliYear: number | null;
+  readonly gregorianYear: number | null;
+  readonly place: string | null;
+  readonly poetAge: number | null;
+  readonly hasNotation: boolean;
+  readonly hasPdf: boolean;
+  readonly hasExplanation: boolean;
+  readonly searchKey: string;
+  /** Where the song stands in the printed Gitabitan, from 0. */
+  readonly bookRank: number;
+}

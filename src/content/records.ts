@@ -1,0 +1,34 @@
+import * as v from 'valibot';
+
+const WebAddress = v.pipe(v.string(), v.regex(/^https?:\/\/\S+$/i, 'Expected an http(s) address'));
+const Timestamp = v.pipe(v.string(), v.isoTimestamp());
+const Ordinal = v.pipe(v.number(), v.integer(), v.minValue(1));
+
+export const NotationRecordSchema = v.object({
+  songId: v.string(),
+  pages: v.array(v.object({ index: Ordinal, imageUrl: WebAddress })),
+  pdfUrl: v.nullable(WebAddress),
+  updatedAt: Timestamp,
+});
+
+export const ExplanationSchema = v.object({
+  songId: v.string(),
+  parts: v.array(
+    v.object({
+      stanzaIndex: Ordinal,
+      textBn: v.string(),
+      audioUrl: WebAddress,
+      durationSec: v.pipe(v.number(), v.integer(), v.minValue(0)),
+      syntheticVoice: v.optional(v.boolean()),
+    }),
+  ),
+  summaryBn: v.string(),
+  modelWritten: v.optional(v.boolean()),
+  updatedAt: Timestamp,
+});
+
+export type NotationRecord = v.InferOutput<typeof NotationRecordSchema>;
+export type Explanation = v.InferOutput<typeof ExplanationSchema>;
+
+export const notationPath = (songId: string) => `n/${songId}.json`;
+export const explanationPath = (songId: string) => `e/${songId}.json`;
