@@ -1,0 +1,5 @@
+- { song: s0140, wrong: ঊজ্জ্বল, right: উজ্জ্বল, reason: wrong vowel }
+- { song: s0155, wrong: ঊধর্বমুখে, right: ঊর্ধ্বমুখে, reason: garbled conjunct }
+- { song: s0231, wrong: ঊধর্ব, right: ঊর্ধ্ব, reason: garbled conjunct }
+- { song: s0232, wrong: আঘত, right: আঘাত, reason: missing vowel sign }
+- { song: s0246, wrong: ওই ), right: (ওই), reason: unmatched bracket }
