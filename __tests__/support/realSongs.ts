@@ -1,0 +1,41 @@
+import { execFileSync } from 'node:child_process';
+
+import type { Catalogue } from '@/src/catalogue/catalogue';
+import { readCatalogue } from '@/src/tools/catalogue/ensure';
+import { PROJECT_ROOT } from '@/src/tools/paths';
+import { findLocalSources } from '@/src/tools/sources/locate';
+
+const NO_SONGS = 'the real songs are not on this machine (see docs/data.md)';
+const localSources = findLocalSources();
+
+export function sourcesDir(): string {
+  if (!localSources) throw new Error(`Cannot run: ${NO_SONGS}.`);
+  return localSources;
+}
+
+let catalogue: Catalogue | undefined;
+
+/** Rebuilt first if it is stale. It never downloads. */
+export function realCatalogue(): Catalogue {
+  if (!catalogue) {
+    execFileSync(process.execPath, ['--import', 'tsx', 'src/tools/commands/catalogue.ts'], {
+      cwd: PROJECT_ROOT,
+      env: { ...process.env, SONG_SOURCES: sourcesDir() },
+      stdio: 'pipe',
+    });
+    catalogue = readCatalogue();
+  }
+  return catalogue;
+}
+
+/** Without the real songs, the tests are skipped with a warning, and in CI they fail. */
+export function describeRealSongs(name: string, defineTests: () => void) {
+  if (localSources) {
+    describe(name, defineTests);
+  } else if (process.env.CI) {
+    test(name, () => void sourcesDir());
+  } else {
+    process.stderr.write(`\nSKIPPED "${name}": ${NO_SONGS}.\n`);
+    test.skip(name, () => {});
+  }
+}

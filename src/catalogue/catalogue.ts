@@ -1,0 +1,128 @@
+import { DETAIL_KEYS } from '@/constants/sortKeys';
+import { openSearcher, type Snippet } from '@/src/search/searcher';
+
+import type { StoredOrder } from './order';
+import type { Song, Stanza } from './song';
+import {
+  CATALOGUE_FORMAT,
+  type CodedColumn,
+  type Edition,
+  EDITIONS,
+  FLAGS,
+  PLAIN_KEYS,
+  STANZA_BREAK,
+  type StoredCatalogue,
+} from './stored';
+
+export interface SongMatches {
+  /** Best first. */
+  readonly songs: readonly Song[];
+  readonly isLatin: boolean;
+  snippet(song: Song): Snippet | null;
+}
+
+export interface Catalogue {
+  readonly edition: Edition;
+  /** In first-line dictionary order. A song's index here is its position. */
+  readonly songs: readonly Song[];
+  readonly order: StoredOrder;
+  byId(id: string): Song | undefined;
+  search(query: string): SongMatches;
+}
+
+/** Looks at the columns, not into them: the builder has checked every value. */
+function isStoredCatalogue(value: unknown): value is StoredCatalogue {
+  const stored = value as Partial<StoredCatalogue> | null | undefined;
+  if (stored?.format !== CATALOGUE_FORMAT || !stored.order || !stored.search) return false;
+  const { edition, columns, details, flags } = stored;
+  const count = flags?.length;
+  const isColumn = (column: unknown) => Array.isArray(column) && column.length === count;
+  return (
+    EDITIONS.some((known) => known === edition) &&
+    count !== 0 &&
+    isColumn(flags) &&
+    PLAIN_KEYS.every((key) => isColumn(columns?.[key])) &&
+    DETAIL_KEYS.every(
+      (key) => isColumn(details?.[key]?.codes) && Array.isArray(details?.[key].values),
+    )
+  );
+}
+
+function once<Value>(make: () => Value): () => Value {
+  let value: Value | undefined;
+  return () => (value ??= make());
+}
+
+const decode = <Value>({ values, codes }: CodedColumn<Value>, position: number) =>
+  values[codes[position]!]!;
+
+function splitStanzas(lyrics: string): Stanza[] {
+  return lyrics.split(STANZA_BREAK).map((text, at) => ({ index: at + 1, text }));
+}
+
+/** Throws if `stored` is not a catalogue. Reads no lyrics, and leaves the search index closed. */
+export function openCatalogue(stored: unknown): Catalogue {
+  if (!isStoredCatalogue(stored)) {
+    throw new Error('The song catalogue is damaged, or was built for another version of the app.');
+  }
+  const { columns, details, flags } = stored;
+  const stanzasBySong = new Map<Song, Stanza[]>();
+
+  // On the prototype, so that songs share one shape and opening makes no closure per song.
+  const derived: Pick<Song, 'stanzas' | 'searchKey'> & ThisType<Song> = {
+    get stanzas() {
+      if (!stanzasBySong.has(this)) stanzasBySong.set(this, splitStanzas(this.lyrics));
+      return stanzasBySong.get(this)!;
+    },
+    get searchKey() {
+      return searcher().searchKey(positions().get(this.id)!);
+    },
+  };
+
+  const songs = flags.map((bits, position): Song => {
+    const song = Object.create(derived) as { -readonly [Key in keyof Song]: Song[Key] };
+    song.id = columns.id[position]!;
+    song.firstLine = columns.firstLine[position]!;
+    song.firstLetter = columns.firstLetter[position]!;
+    song.latinFirstLine = columns.latinFirstLine[position]!;
+    song.lyrics = columns.lyrics[position]!;
+    song.transliteration = columns.transliteration[position] ?? null;
+    song.category = decode(details.category, position);
+    song.subCategory = decode(details.subCategory, position);
+    song.tala = decode(details.tala, position);
+    song.raga = decode(details.raga, position);
+    song.composer = decode(details.composer, position);
+    song.notationAuthor = decode(details.notationAuthor, position);
+    song.volumeNo = decode(details.volumeNo, position);
+    song.bengaliYear = decode(details.bengaliYear, position);
+    song.gregorianYear = decode(details.gregorianYear, position);
+    song.place = decode(details.place, position);
+    song.poetAge = decode(details.poetAge, position);
+    song.hasNotation = (bits & FLAGS.hasNotation) !== 0;
+    song.hasPdf = (bits & FLAGS.hasPdf) !== 0;
+    song.hasExplanation = (bits & FLAGS.hasExplanation) !== 0;
+    song.bookRank = columns.bookRank[position]!;
+    return song;
+  });
+
+  const positions = once(() => new Map(columns.id.map((id, position) => [id, position])));
+  const searcher = once(() => openSearcher(stored.search, songs));
+
+  return {
+    edition: stored.edition,
+    songs,
+    order: stored.order,
+    byId: (id) => songs[positions().get(id) ?? -1],
+    search(query) {
+      const found = searcher().search(query);
+      return {
+        songs: found.positions.map((position) => songs[position]!),
+        isLatin: found.isLatin,
+        snippet(song) {
+          const position = positions().get(song.id);
+          return position === undefined ? null : found.snippet(position);
+        },
+      };
+    },
+  };
+}

@@ -1,0 +1,46 @@
+import type { DetailKey } from '@/constants/sortKeys';
+import type { StoredSearchIndex } from '@/src/search/buildIndex';
+
+import type { StoredOrder } from './order';
+import type { Song } from './song';
+
+/** Raise it when the stored form changes, so that an old file is refused instead of misread. */
+export const CATALOGUE_FORMAT = 1;
+
+export const EDITIONS = ['full', 'sample'] as const;
+export type Edition = (typeof EDITIONS)[number];
+
+/** What is stored of a song. The rest is worked out when it is asked for. */
+export type SongRecord = Omit<Song, 'stanzas' | 'searchKey'>;
+
+export const STANZA_BREAK = '\n\n';
+
+export const PLAIN_KEYS = [
+  'id',
+  'firstLine',
+  'firstLetter',
+  'latinFirstLine',
+  'lyrics',
+  'transliteration',
+  'bookRank',
+] as const;
+export type PlainKey = (typeof PLAIN_KEYS)[number];
+
+export const FLAGS = { hasNotation: 1, hasPdf: 2, hasExplanation: 4 } as const;
+
+/** Each distinct value once, and for each song the index of its own. */
+export interface CodedColumn<Value> {
+  readonly values: readonly Value[];
+  readonly codes: readonly number[];
+}
+
+/** One array per field, in first-line order: it parses faster and packs smaller than rows. */
+export interface StoredCatalogue {
+  readonly format: typeof CATALOGUE_FORMAT;
+  readonly edition: Edition;
+  readonly columns: { readonly [Key in PlainKey]: readonly Song[Key][] };
+  readonly details: { readonly [Key in DetailKey]: CodedColumn<Song[Key]> };
+  readonly flags: readonly number[];
+  readonly order: StoredOrder;
+  readonly search: StoredSearchIndex;
+}

@@ -1,0 +1,42 @@
+import { mkdirSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+
+import { type Catalogue, openCatalogue } from '@/src/catalogue/catalogue';
+import type { Edition } from '@/src/catalogue/stored';
+import { CATALOGUE_FILE } from '@/src/tools/paths';
+import { locateSources, sourceSettings } from '@/src/tools/sources/locate';
+
+import { fingerprintInputs, hasStamp, stampOf } from './freshness';
+
+function writeAtomically(file: string, content: string) {
+  const partial = `${file}.${process.pid}.partial`;
+  mkdirSync(path.dirname(file), { recursive: true });
+  writeFileSync(partial, content);
+  renameSync(partial, file);
+}
+
+/** Builds the catalogue if it is stale. Damaged sources throw, and the last good one stays. */
+export async function ensureCatalogue(
+  settings = sourceSettings(),
+  file = CATALOGUE_FILE,
+): Promise<{ edition: Edition; sourcesDir: string | null }> {
+  const sources = await locateSources(settings);
+  if (sources.dir === null) {
+    settings.report(`Using the sample songbook, not the real songs: ${sources.reason}.`);
+  }
+
+  const stampFile = path.join(settings.cacheDir, 'catalogue.stamp');
+  const fingerprint = fingerprintInputs(sources.dir);
+  if (!hasStamp(stampFile, stampOf(fingerprint, file))) {
+    if (sources.dir) settings.report(`Building the catalogue from ${sources.dir}`);
+    // Loaded late, to keep the usual run, which has nothing to build, quick.
+    const { buildCatalogue } = await import('./build');
+    writeAtomically(file, JSON.stringify(buildCatalogue(sources.dir)));
+    writeAtomically(stampFile, stampOf(fingerprint, file));
+  }
+  return { edition: sources.dir === null ? 'sample' : 'full', sourcesDir: sources.dir };
+}
+
+export function readCatalogue(file = CATALOGUE_FILE): Catalogue {
+  return openCatalogue(JSON.parse(readFileSync(file, 'utf8')));
+}

@@ -1,0 +1,80 @@
+import { DETAIL_KEYS } from '@/constants/sortKeys';
+import { compareBengali, firstLetterOf } from '@/src/bengali/collate';
+import { buildOrder } from '@/src/catalogue/order';
+import {
+  CATALOGUE_FORMAT,
+  type CodedColumn,
+  type Edition,
+  FLAGS,
+  PLAIN_KEYS,
+  type SongRecord,
+  type StoredCatalogue,
+} from '@/src/catalogue/stored';
+import { buildSearchIndex } from '@/src/search/buildIndex';
+import { songsWithExplanation } from '@/src/tools/content/availability';
+import type { loadRomaniser } from '@/src/tools/lyrics/romaniser';
+import { validate } from '@/src/tools/sources/files';
+
+import { SongRecordSchema } from './schema';
+
+/** Songs under this letter have a transliteration, and a PDF of their notation. */
+const FEATURED_LETTER = 'অ';
+
+/** A song as its sources give it. */
+export type SongDraft = Omit<
+  SongRecord,
+  'firstLetter' | 'latinFirstLine' | 'transliteration' | 'hasPdf' | 'hasExplanation' | 'bookRank'
+>;
+
+type Romanise = ReturnType<typeof loadRomaniser>;
+
+function completeSongs(drafts: readonly SongDraft[], romanise: Romanise): SongRecord[] {
+  const explained = songsWithExplanation();
+  return drafts.map((draft, bookRank) => {
+    const firstLetter = firstLetterOf(draft.firstLine);
+    const isFeatured = firstLetter === FEATURED_LETTER;
+    const song: SongRecord = {
+      ...draft,
+      firstLetter,
+      latinFirstLine: romanise(draft.firstLine, draft.id),
+      transliteration: isFeatured ? romanise(draft.lyrics, draft.id) : null,
+      hasPdf: isFeatured && draft.hasNotation,
+      hasExplanation: explained.has(draft.id),
+      bookRank,
+    };
+    return validate(SongRecordSchema, song, `Song ${draft.id}`);
+  });
+}
+
+function encode<Value>(column: readonly Value[]): CodedColumn<Value> {
+  const values = [...new Set(column)];
+  return { values, codes: column.map((value) => values.indexOf(value)) };
+}
+
+const flagsOf = (song: SongRecord) =>
+  (song.hasNotation ? FLAGS.hasNotation : 0) |
+  (song.hasPdf ? FLAGS.hasPdf : 0) |
+  (song.hasExplanation ? FLAGS.hasExplanation : 0);
+
+/** Completes, checks and indexes songs that are given in the book's order. */
+export function packCatalogue(
+  edition: Edition,
+  drafts: readonly SongDraft[],
+  romanise: Romanise,
+): StoredCatalogue {
+  const songs = completeSongs(drafts, romanise).sort(
+    (a, b) => compareBengali(a.firstLine, b.firstLine) || a.bookRank - b.bookRank,
+  );
+  const column = (key: keyof SongRecord) => songs.map((song) => song[key]);
+  const columns: unknown = Object.fromEntries(PLAIN_KEYS.map((key) => [key, column(key)]));
+  const details: unknown = Object.fromEntries(DETAIL_KEYS.map((key) => [key, encode(column(key))]));
+  return {
+    format: CATALOGUE_FORMAT,
+    edition,
+    columns: columns as StoredCatalogue['columns'],
+    details: details as StoredCatalogue['details'],
+    flags: songs.map(flagsOf),
+    order: buildOrder(songs),
+    search: buildSearchIndex(songs, romanise),
+  };
+}

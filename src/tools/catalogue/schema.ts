@@ -1,0 +1,39 @@
+import * as v from 'valibot';
+
+import type { SongRecord } from '@/src/catalogue/stored';
+
+/** One line, with no stray spaces. */
+const Name = v.pipe(v.string(), v.regex(/^\S+( \S+)*$/, 'is empty or has stray spaces'));
+
+const Verse = v.pipe(
+  v.string(),
+  v.check((text) => !/^$|^\n|\s$| \n|\n{3}/.test(text), 'is empty or has stray blank space'),
+);
+
+const between = (least: number, most: number) =>
+  v.pipe(v.number(), v.integer(), v.minValue(least), v.maxValue(most));
+
+/** The years are those of the poet's life. */
+export const SongRecordSchema = v.strictObject({
+  id: v.pipe(v.string(), v.regex(/^(s\d{4}|sample\d{2})$/)),
+  firstLine: Name,
+  firstLetter: v.pipe(v.string(), v.regex(/^[অ-হ]/, 'is not a Bengali letter')),
+  latinFirstLine: v.pipe(Name, v.regex(/^[^\u0980-\u09FF]+$/, 'holds Bengali letters')),
+  lyrics: Verse,
+  transliteration: v.nullable(Verse),
+  category: Name,
+  subCategory: v.nullable(Name),
+  tala: v.nullable(Name),
+  raga: v.nullable(Name),
+  composer: v.nullable(Name),
+  notationAuthor: v.nullable(Name),
+  volumeNo: v.nullable(between(1, 99)),
+  bengaliYear: v.nullable(between(1268, 1348)),
+  gregorianYear: v.nullable(between(1861, 1941)),
+  place: v.nullable(Name),
+  poetAge: v.nullable(between(0, 80)),
+  hasNotation: v.boolean(),
+  hasPdf: v.boolean(),
+  hasExplanation: v.boolean(),
+  bookRank: between(0, 9999),
+}) satisfies v.GenericSchema<SongRecord>;

@@ -1,0 +1,78 @@
+import { STANZA_BREAK } from '@/src/catalogue/stored';
+
+import { lettersOf } from './pairing';
+
+const STANZA_END = /(?:॥।?|[?!।]।)['’)]*$/;
+const SPACE_BEFORE_CLOSER = /(?<=\S) +(?=[।॥,;!?)\]]|—$)/gm;
+const SPACE_AFTER_OPENER = /(?<=[([]) +/g;
+const WORD_SPACE = /(?<=\S) +(?=\S)/g;
+
+/** Above this share of doubled word spaces, they come from the typing and not from the book. */
+const MOST_TRUE_GAPS = 0.3;
+
+/** How many letters on each side of a line end must agree with the witness. */
+const CONTEXT_LETTERS = 6;
+
+function mendSpacing(text: string): string {
+  const tight = text
+    .replace(/ +$/gm, '')
+    .replace(SPACE_BEFORE_CLOSER, '')
+    .replace(SPACE_AFTER_OPENER, '');
+  const spaces = tight.match(WORD_SPACE) ?? [];
+  const doubled = spaces.filter((space) => space.length === 2).length;
+  if (doubled <= spaces.length * MOST_TRUE_GAPS) return tight;
+  return tight.replace(WORD_SPACE, (space) => (space.length === 2 ? ' ' : space));
+}
+
+function removeCommonIndent(lines: string[]): string[] {
+  const indent = Math.min(...lines.filter(Boolean).map((line) => line.search(/\S/)));
+  return lines.map((line) => line.slice(indent));
+}
+
+/** The witness has no line ends, so a stanza mark in it is placed by the letters around it. */
+function endsInWitness(lines: string[], witness: string): boolean[] {
+  const stanzas = witness
+    .split(/॥|[?!।]।/)
+    .map(lettersOf)
+    .filter(Boolean);
+  const letters = lines.map(lettersOf);
+  const ends = lines.map(() => false);
+  let from = 0;
+  stanzas.slice(1).forEach((next, index) => {
+    const tail = stanzas[index]!.slice(-CONTEXT_LETTERS);
+    const head = next.slice(0, CONTEXT_LETTERS);
+    const end = letters.findIndex(
+      (_, at) =>
+        at >= from &&
+        letters
+          .slice(0, at + 1)
+          .join('')
+          .endsWith(tail) &&
+        letters
+          .slice(at + 1)
+          .join('')
+          .startsWith(head),
+    );
+    if (end < 0) return;
+    ends[end] = true;
+    from = end + 1;
+  });
+  return ends;
+}
+
+function divide(lines: string[], witness: string): string[] {
+  if (lines.includes('')) return lines;
+  const marked = lines.map((line) => STANZA_END.test(line));
+  const ends = marked.slice(0, -1).includes(true) ? marked : endsInWitness(lines, witness);
+  return lines.flatMap((line, at) => (ends[at] ? [line, ''] : [line]));
+}
+
+/**
+ * Sets normalised text as `Song.lyrics`. Stanzas come from its blank lines, else from the marks
+ * that end its lines, else from the marks in the witness, another edition of the same song.
+ */
+export function setVerse(text: string, witness = ''): string {
+  const trimBlankLines = (verse: string) => verse.replace(/^\n+|\n+$/g, '');
+  const lines = removeCommonIndent(trimBlankLines(mendSpacing(text)).split('\n'));
+  return trimBlankLines(divide(lines, witness).join('\n')).replace(/\n{3,}/g, STANZA_BREAK);
+}

@@ -1,0 +1,21 @@
+import { pipeline } from 'node:stream/promises';
+
+import { isValiError } from 'valibot';
+
+import { ensureCatalogue, readCatalogue } from '@/src/tools/catalogue/ensure';
+import { outputLines, parseRequest, USAGE } from '@/src/tools/catalogue/songsCommand';
+import { messageOf } from '@/src/tools/sources/files';
+
+async function main() {
+  const request = parseRequest(process.argv.slice(2));
+  await ensureCatalogue();
+  await pipeline(outputLines(request, readCatalogue(), process.stdin), process.stdout);
+}
+
+main().catch((error: NodeJS.ErrnoException) => {
+  // The reader has all it wants, as with `| head`.
+  if (error.code === 'EPIPE') process.exit(0);
+  const isMisuse = isValiError(error);
+  console.error(isMisuse ? `${error.message}\n${USAGE}` : messageOf(error));
+  process.exit(isMisuse ? 2 : 1);
+});
