@@ -3,7 +3,13 @@ import { spell } from './romaniseSpelling';
 import { syllablesOf } from './romaniseSyllables';
 import { voicingOf, type KnownVoicing } from './romaniseVoicing';
 
-const WORD = /[\u0981-\u09df\u200c\u200d]+/g;
+/** An apostrophe inside a word marks a dropped letter, as in ব’লে, and is not sung. */
+const WORD = /[\u0981-\u09df\u200c\u200d]+(?:['’][\u0981-\u09df\u200c\u200d]+)*/g;
+
+/** A word in the form that pronunciations are filed under. */
+export function plainWord(word: string): string {
+  return word.replace(/্\u200d/g, '্\u200c').replace(/['’\u200d]|\u200c$/g, '');
+}
 
 export function romaniseWord(word: string, known: KnownVoicing): string {
   return spell(syllablesOf(word), voicingOf(word, known));
@@ -12,7 +18,7 @@ export function romaniseWord(word: string, known: KnownVoicing): string {
 /** Replaces each Bengali word, digit and stop, and leaves the layout as it is. */
 export function romaniseText(text: string, latinOf: (word: string) => string): string {
   return normalise(text)
-    .replace(WORD, (word) => latinOf(word))
+    .replace(WORD, (word) => latinOf(plainWord(word)))
     .replace(/[০-৯]/g, (digit) => String(digit.charCodeAt(0) - '০'.charCodeAt(0)))
     .replace(/([?!]?)[।॥]+/g, (_stop, mark: string) => mark || '.');
 }

@@ -57,12 +57,20 @@ function spellMarks(marks: string, next: Syllable | undefined): string {
   return marks.includes('ঁ') && /^[kgcjtdpbs]/.test(following) ? 'n' : '';
 }
 
+/** The unwritten vowel is an o, except where that would be misread: byatha, hao, howa. */
+function spellUnwritten(syllables: readonly Syllable[], index: number): string {
+  const [syllable, next, afterNext] = syllables.slice(index);
+  if (next?.text === 'ও') return index === 0 && afterNext?.consonants !== YA ? 'a' : '';
+  const opensWord = index === 0 || /থ/.test(next?.consonants ?? '');
+  return next && opensWord && /^[বত]্য$/.test(syllable?.consonants ?? '') ? 'a' : 'o';
+}
+
 /** Spells a word the everyday way. Its letters decide all but which unwritten vowels appear. */
 export function spell(syllables: readonly Syllable[], voicing: Voicing): string {
   return syllables
     .map(({ consonants, vowel, marks }, index) => {
-      const isWa = consonants === YA && vowel === 'া' && syllables[index - 1]?.vowel === 'ও';
-      const unwritten = vowel === '' && voicing[index] ? 'o' : '';
+      const isWa = consonants === YA && syllables[index - 1]?.vowel === 'ও';
+      const unwritten = vowel === '' && voicing[index] ? spellUnwritten(syllables, index) : '';
       return (
         (isWa ? 'w' : spellConsonants(consonants, index === 0)) +
         (VOWELS.get(vowel) ?? unwritten) +
@@ -70,4 +78,16 @@ export function spell(syllables: readonly Syllable[], voicing: Voicing): string 
       );
     })
     .join('');
+}
+
+/** The voicing under which a word is spelled as given, if there is one. */
+export function voicingSpelled(syllables: readonly Syllable[], latin: string): Voicing | undefined {
+  const choices = syllables.reduce<Voicing[]>(
+    (starts, { vowel }) =>
+      starts.flatMap((start) =>
+        (vowel ? [true] : [true, false]).map((sounds) => [...start, sounds]),
+      ),
+    [[]],
+  );
+  return choices.find((voicing) => spell(syllables, voicing) === latin);
 }

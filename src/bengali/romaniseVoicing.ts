@@ -1,17 +1,109 @@
-import { syllablesOf, type Voicing } from './romaniseSyllables';
+import { syllablesOf, type Syllable, type Voicing } from './romaniseSyllables';
 
 /** How a word is known to be said, or undefined for a word that is not known. */
 export type KnownVoicing = (word: string) => Voicing | undefined;
 
-const OPEN_ENDING = /(?:্[ক-হ]|[ংঃৃ][ক-হ]|হ|ছ|ি[লবত]|[িীে]য\u09bc)$/;
+const anyOf = (words: string) => `(?:${words.trim().split(/\s+/).join('|')})`;
 
-export function voicingOf(word: string, known: KnownVoicing): Voicing {
+/** Matches a stem and one of the endings, which may carry an emphatic ই or ও. */
+const stemWith = (stem: string, endings: string) =>
+  new RegExp(`^(${stem})(${anyOf(endings)}[ইও]?)$`);
+
+/** Endings whose last vowel sounds: first those of Sanskritic words, then the poet's verbs. */
+const OPEN_ENDING = new RegExp(
+  `${anyOf(`
+    ্[ক-হ] [ংঃৃ][ক-হ] হ ঢ\u09bc [িীে]য\u09bc ..[ীূ]ত ..ত[রম] ..সম ..ঘন ..নব ..[গহনরমশষ]ত
+    ্\u200c[লবত] [িেঁ]ছ [িই][লবত] .াব ও[লবত] .য\u09bc[লবত]`)}$`,
+);
+
+const VERB = stemWith(
+  '.+?',
+  'ব বে বি বেন বার ল লে লি লেম লাম লেন লুম ত তে তেম তেছে তেছি ছ ছে ছি ছিস ছিল ছিলে ছিলেম',
+);
+
+const INFLECTIONS = [
+  stemWith('.+?', 'কে দের টা টি টাকে টির টিরে টারে টুকু খানা খানি খানির গুলি গুলো গুলির'),
+  stemWith('.+?[া-ৌ]', 'র রে রি রো রা তে য\u09bc ই ও'),
+  // These take the place of the stem's last vowel.
+  stemWith('.+?', 'ে ের েরে েরি েরো েতে েরা ি ো ী'),
+];
+
+const textOf = (syllables: readonly Syllable[]) => syllables.map(({ text }) => text).join('');
+
+const endsOpen = (voicing: Voicing) => voicing[voicing.length - 1] === true;
+
+function withLast(voicing: Voicing, sounds: boolean): Voicing {
+  return [...voicing.slice(0, -1), sounds];
+}
+
+/** The poet's words are mostly Sanskritic, so every vowel sounds but the last. */
+function byRule(word: string): Voicing {
   const syllables = syllablesOf(word);
-  const last = syllables.length - 1;
+  const isOpen = syllables.length === 1 || /[ঁংঃ]$/.test(word) || OPEN_ENDING.test(word);
+  return withLast(
+    syllables.map(() => true),
+    isOpen,
+  );
+}
+
+function asInflected(word: string, known: KnownVoicing): Voicing | undefined {
+  for (const inflection of INFLECTIONS) {
+    const stem = known(inflection.exec(word)?.[1] ?? '');
+    if (stem && stem.length > 1) return byRule(word).map((sounds, index) => stem[index] ?? sounds);
+  }
+  return undefined;
+}
+
+/**
+ * A colloquial verb drops its root's last vowel and keeps its ending's, as in bhasbo. A modern
+ * lexicon lacks most of the poet's, but it has some other form of the root.
+ */
+function asVerb(word: string, known: KnownVoicing): Voicing | undefined {
+  const [, root = '', ending = ''] = VERB.exec(word) ?? [];
+  const { length } = syllablesOf(root);
+  const shortRootForms = length === 2 ? ['তে', 'ে', 'া', 'ি'] : [];
+  const forms = /[াোই]$/.test(root) ? ['তে', 'নো', 'বে'] : shortRootForms;
+  const relative = forms.map((form) => known(root + form)).find(Boolean);
+  return (
+    relative && [
+      ...withLast(relative.slice(0, length), false),
+      ...syllablesOf(ending).map(({ text }) => 'বলতছ'.includes(text)),
+    ]
+  );
+}
+
+/** A short, light first part is sung with its last vowel (phulobone), unless the word is homely. */
+function isJointSung(head: readonly Syllable[], tail: string): boolean {
+  const isLight = head.length === 2 && !/[আএওােোূ]/.test(head[0]?.vowel ?? '');
+  return isLight && !/^(?:হারা|ছাড|ভাঙা|ভোলা)/.test(tail);
+}
+
+/** Takes the longest known word off the end, and reads what is left in the same way. */
+function asCompound(word: string, known: KnownVoicing): Voicing | undefined {
+  const syllables = syllablesOf(word);
+  for (let cut = 2; cut <= syllables.length - 2; cut += 1) {
+    const tail = textOf(syllables.slice(cut));
+    const tailVoicing = known(tail) ?? asInflected(tail, known);
+    if (!tailVoicing) continue;
+    const head = syllables.slice(0, cut);
+    const headVoicing = known(textOf(head)) ?? asCompound(textOf(head), known);
+    if (!headVoicing) continue;
+    return [
+      ...withLast(headVoicing, endsOpen(headVoicing) || isJointSung(head, tail)),
+      // A tail that is a verb on its own (koro) is a noun here (modhukor).
+      ...withLast(tailVoicing, endsOpen(tailVoicing) && endsOpen(byRule(word))),
+    ];
+  }
+  return undefined;
+}
+
+/** Decides which unwritten vowels of a word sound, from what is known of it or of its parts. */
+export function voicingOf(word: string, known: KnownVoicing): Voicing {
   return (
     known(word) ??
-    syllables.map(
-      ({ marks }, index) => index < last || last === 0 || marks !== '' || OPEN_ENDING.test(word),
-    )
+    asInflected(word, known) ??
+    asVerb(word, known) ??
+    asCompound(word, known) ??
+    byRule(word)
   );
 }

@@ -6,8 +6,8 @@ import { parse } from 'csv-parse/sync';
 import { normalise, stripJoiners } from '@/src/bengali/normalise';
 import { syllablesOf, type Syllable, type Voicing } from '@/src/bengali/romaniseSyllables';
 
-/** Each spelling with its transcriptions, such as "k O . m o l". */
-export type Lexicon = ReadonlyMap<string, readonly string[]>;
+/** Each spelling with its first transcription, such as "k O . m o l". */
+export type Lexicon = ReadonlyMap<string, string>;
 
 export function readLexicon(sourcesDir: string): Lexicon {
   const rows = parse(readFileSync(path.join(sourcesDir, 'bn-lexicon', 'lexicon.tsv')), {
@@ -18,10 +18,10 @@ export function readLexicon(sourcesDir: string): Lexicon {
     relax_column_count: true,
     skip_empty_lines: true,
   });
-  const lexicon = new Map<string, string[]>();
+  const lexicon = new Map<string, string>();
   for (const [spelling = '', transcription = ''] of rows) {
     const word = stripJoiners(normalise(spelling));
-    lexicon.set(word, [...(lexicon.get(word) ?? []), transcription]);
+    if (!lexicon.has(word)) lexicon.set(word, transcription);
   }
   return lexicon;
 }
