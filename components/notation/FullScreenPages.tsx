@@ -1,0 +1,113 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { XStack } from 'tamagui';
+
+import { useKeys } from '@/hooks/content/useKeys';
+import type { NotationPage } from '@/hooks/content/useNotationFiles';
+import { usePageGestures } from '@/hooks/content/usePageGestures';
+import { fitPage, WHOLE_PAGE, zoomedIn, zoomedOut } from '@/src/content/viewport';
+import { IconButton } from '@/src/ui/IconButton';
+import { ChevronLeft, ChevronRight, X } from '@/src/ui/icons';
+import { Text } from '@/src/ui/Text';
+
+import { FullScreen } from './FullScreen';
+import { PageImage } from './PageImage';
+import { PagePlaceholder } from './PagePlaceholder';
+import { Toolbar } from './Toolbar';
+import { ZoomButtons } from './ZoomButtons';
+
+const KEY_PAN_DISTANCE = 60;
+
+interface FullScreenPagesProps {
+  pages: readonly NotationPage[];
+  position: number;
+  onTurnTo: (position: number) => void;
+  onClose: () => void;
+}
+
+export function FullScreenPages({ pages, position, onTurnTo, onClose }: FullScreenPagesProps) {
+  const [frame, setFrame] = useState({ width: 0, height: 0 });
+  const page = pages[position];
+  const layout = fitPage(frame, page?.aspectRatio ?? 1);
+  const { viewport, gesture, zoom, pan, showTopLeft } = usePageGestures(layout, (by) => turn(by));
+  const { scale, x, y } = viewport;
+
+  /** The zoom stays, and reading goes on from the new page's top left corner. */
+  function turn(by: 1 | -1) {
+    if (!pages[position + by]) return;
+    onTurnTo(position + by);
+    showTopLeft();
+  }
+
+  const sideways = (by: 1 | -1) =>
+    scale === WHOLE_PAGE.scale ? turn(by) : pan({ x: -by * KEY_PAN_DISTANCE, y: 0 });
+
+  useKeys({
+    '+': () => zoom(zoomedIn),
+    '=': () => zoom(zoomedIn),
+    '-': () => zoom(zoomedOut),
+    '0': () => zoom(() => WHOLE_PAGE.scale),
+    ArrowLeft: () => sideways(-1),
+    ArrowRight: () => sideways(1),
+    ArrowUp: () => pan({ x: 0, y: KEY_PAN_DISTANCE }),
+    ArrowDown: () => pan({ x: 0, y: -KEY_PAN_DISTANCE }),
+    PageUp: () => turn(-1),
+    PageDown: () => turn(1),
+  });
+
+  return (
+    <FullScreen label="Notation, full screen" onClose={onClose}>
+      <GestureDetector gesture={gesture}>
+        <View
+          testID="full-screen-frame"
+          collapsable={false}
+          style={styles.frame}
+          onLayout={({ nativeEvent }) => setFrame(nativeEvent.layout)}
+        >
+          {page?.state.status === 'shown' ? (
+            <View
+              key={position}
+              testID="full-screen-page"
+              style={[
+                layout.page,
+                { transform: [{ translateX: x }, { translateY: y }, { scale }] },
+              ]}
+            >
+              <PageImage page={page} uri={page.state.value} keepsEveryPixel />
+            </View>
+          ) : (
+            page && <PagePlaceholder page={page} />
+          )}
+        </View>
+      </GestureDetector>
+      <Toolbar>
+        <ZoomButtons scale={scale} onZoom={zoom} />
+        {pages.length > 1 && (
+          <XStack alignItems="center">
+            <IconButton
+              label="Previous page"
+              icon={ChevronLeft}
+              disabled={position === 0}
+              onPress={() => turn(-1)}
+            />
+            <Text variant="caption" tone="quiet" aria-live="polite">
+              {`${position + 1} / ${pages.length}`}
+            </Text>
+            <IconButton
+              label="Next page"
+              icon={ChevronRight}
+              disabled={position === pages.length - 1}
+              onPress={() => turn(1)}
+            />
+          </XStack>
+        )}
+        <IconButton label="Close full screen" icon={X} onPress={onClose} />
+      </Toolbar>
+    </FullScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flex: 1, alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+});

@@ -1,0 +1,21 @@
+import { NOTATION_ZOOM } from '@/constants/limits';
+import { Loading } from '@/src/ui/StateMessage';
+import { usePalette } from '@/src/ui/usePalette';
+
+const FIT_WIDTH = 0;
+
+export function PdfView({ uri, onError }: { uri: string; onError: () => void }) {
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- it throws on import in Expo Go
+  const { default: Pdf } = require('react-native-pdf') as typeof import('react-native-pdf');
+  return (
+    <Pdf
+      source={{ uri }}
+      fitPolicy={FIT_WIDTH}
+      minScale={NOTATION_ZOOM.min}
+      maxScale={NOTATION_ZOOM.max}
+      renderActivityIndicator={() => <Loading label="Loading PDF" />}
+      onError={onError}
+      style={{ flex: 1, backgroundColor: usePalette().wash }}
+    />
+  );
+}

@@ -1,0 +1,17 @@
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useState } from 'react';
+
+import { library } from '@/src/content/appLibrary';
+
+/**
+ * The cache's size, measured each time the screen is focused: null until then, or when it cannot be
+ * read. `clear` rejects when a file could not be deleted.
+ */
+export function useCacheSize(): { bytes: number | null; clear(): Promise<void> } {
+  const [bytes, setBytes] = useState<number | null>(null);
+  const measure = useCallback(() => library.size().then(setBytes, () => setBytes(null)), []);
+
+  useFocusEffect(useCallback(() => void measure(), [measure]));
+
+  return { bytes, clear: () => library.clear().finally(measure) };
+}

@@ -1,0 +1,26 @@
+import { useEffect, useMemo, useState } from 'react';
+
+import { startLoad, type LoadState, type Task } from '@/src/content/load';
+import { network } from '@/src/content/network';
+
+const IDLE = { status: 'idle' } as const;
+
+/** Runs each task while the component is mounted. A new array starts them all again. */
+export function useLoads<T>(tasks: readonly Task<T>[]): LoadState<T>[] {
+  const [states, setStates] = useState<ReadonlyMap<Task<T>, LoadState<T>>>(new Map());
+
+  useEffect(() => {
+    const stops = tasks.map((task) =>
+      startLoad(task, network, (state) => setStates((before) => new Map(before).set(task, state))),
+    );
+    return () => stops.forEach((stop) => stop());
+  }, [tasks]);
+
+  return tasks.map((task) => states.get(task) ?? IDLE);
+}
+
+/** Loads the song's record of one kind: `recordOf` is `library.notation` or its like. */
+export function useRecord<T>(recordOf: (songId: string) => Task<T>, songId: string): LoadState<T> {
+  const [state = IDLE] = useLoads(useMemo(() => [recordOf(songId)], [recordOf, songId]));
+  return state;
+}

@@ -1,0 +1,53 @@
+import type { Bytes } from './source';
+
+export type FileKind = 'page' | 'pdf' | 'clip';
+
+interface Format {
+  kind: FileKind;
+  extension: string;
+  mediaType: string;
+  /** Matches the file's first bytes, read as Latin-1. */
+  signature: RegExp;
+  isWhole?(bytes: Bytes): boolean;
+}
+
+const latin1 = (bytes: Bytes) => String.fromCharCode(...bytes);
+
+const hasRiffLength = (bytes: Bytes) =>
+  bytes.length >= 8 + new DataView(bytes.buffer, bytes.byteOffset).getUint32(4, true);
+
+const FORMATS: readonly Format[] = [
+  {
+    kind: 'page',
+    extension: 'webp',
+    mediaType: 'image/webp',
+    signature: /^RIFF[^]{4}WEBP/,
+    isWhole: hasRiffLength,
+  },
+  { kind: 'page', extension: 'png', mediaType: 'image/png', signature: /^\x89PNG/ },
+  { kind: 'page', extension: 'jpg', mediaType: 'image/jpeg', signature: /^\xff\xd8\xff/ },
+  {
+    kind: 'pdf',
+    extension: 'pdf',
+    mediaType: 'application/pdf',
+    signature: /^%PDF-/,
+    isWhole: (bytes) => latin1(bytes.subarray(-1024)).includes('%%EOF'),
+  },
+  { kind: 'clip', extension: 'mp3', mediaType: 'audio/mpeg', signature: /^(ID3|\xff[\xe0-\xfd])/ },
+  { kind: 'clip', extension: 'm4a', mediaType: 'audio/mp4', signature: /^[^]{4}ftyp/ },
+];
+
+/**
+ * The extension that the bytes themselves call for. Throws unless they are a whole file of that
+ * kind, whatever the host called them: a captive portal answers every address with its own page.
+ */
+export function extensionOf(bytes: Bytes, kind: FileKind): string {
+  const start = latin1(bytes.subarray(0, 12));
+  const format = FORMATS.find((each) => each.kind === kind && each.signature.test(start));
+  if (!format || format.isWhole?.(bytes) === false) throw new Error(`Not a whole ${kind}`);
+  return format.extension;
+}
+
+export function mediaTypeOf(fileName: string): string | undefined {
+  return FORMATS.find(({ extension }) => fileName.endsWith(`.${extension}`))?.mediaType;
+}

@@ -1,0 +1,41 @@
+import type { Explanation, NotationRecord } from './records';
+
+export type Bytes = Uint8Array<ArrayBuffer>;
+
+/** Why content did not come: no network, the host has none, or anything else. */
+export type FailureReason = 'offline' | 'missing' | 'error';
+
+export class ContentError extends Error {
+  constructor(
+    readonly reason: FailureReason,
+    message: string,
+  ) {
+    super(message);
+  }
+}
+
+export function reasonOf(error: unknown): FailureReason {
+  return error instanceof ContentError ? error.reason : 'error';
+}
+
+/** The content host. Each call rejects when its signal is aborted. */
+export interface ContentSource {
+  getNotation(songId: string, signal: AbortSignal): Promise<NotationRecord>;
+  getExplanation(songId: string, signal: AbortSignal): Promise<Explanation>;
+  /** A page, PDF or clip that a record names. */
+  getFile(url: string, signal: AbortSignal): Promise<Bytes>;
+}
+
+export interface Network {
+  isConnected(): Promise<boolean>;
+  /** Calls back each time a lost connection returns. Gives the function that unsubscribes. */
+  onReturn(listener: () => void): () => void;
+}
+
+/** What this platform's `fetch` does by itself, and so what is left for us to do. */
+export interface Transport {
+  /** Asks that the HTTP cache neither answers nor keeps a copy. */
+  readonly uncached: RequestInit;
+  readonly isSureToSkipCache: boolean;
+  readonly reportsEveryCutOff: boolean;
+}
