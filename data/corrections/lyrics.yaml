@@ -1,5 +1,204 @@
+# Garbled characters and plain typing errors in the songs' words and names.
+# Model-read, with tagoreweb's text and the lexicon as witnesses. See docs/text.md.
+
+- { song: s0015, wrong: ভলো, right: ভালো, reason: missing vowel sign }
+- { song: s0018, wrong: মধুরী, right: মাধুরী, reason: missing vowel sign }
+- { song: s0019, wrong: ভাবেত, right: ভাবতে, reason: letters out of order }
+- { song: s0034, wrong: আপনার ভরে, right: আপনার ভারে, reason: missing vowel sign }
+- { song: s0080, wrong: ত্রন্দন, right: ক্রন্দন, reason: ত্র for ক্র }
+- { song: s0080, wrong: পত্রটি, right: পাত্রটি, reason: missing vowel sign }
+- { song: s0088, wrong: ত্রন্দন, right: ক্রন্দন, reason: ত্র for ক্র }
+- { song: s0101, wrong: উঠবে হেসে, right: উঠবে ভেসে, reason: wrong letter }
+- { song: s0102, wrong: দিনেশষে, right: দিনশেষে, reason: letters out of order }
+- { song: s0107, wrong: বিশ্বভুবন মাতাল, right: বিশ্বভুবন মাতল, reason: stray vowel sign }
+- { song: s0129, wrong: পেযেছি, right: পেয়েছি, reason: য for য় }
 - { song: s0140, wrong: ঊজ্জ্বল, right: উজ্জ্বল, reason: wrong vowel }
 - { song: s0155, wrong: ঊধর্বমুখে, right: ঊর্ধ্বমুখে, reason: garbled conjunct }
+- { song: s0166, wrong: ঊঠে, right: উঠে, reason: wrong vowel }
+- { song: s0227, wrong: ছাড়াচিঠি, right: ছাড়চিঠি, reason: stray vowel sign }
+- { song: s0229, wrong: ভাঙ্বে, right: ভাঙবে, reason: stray hasanta }
 - { song: s0231, wrong: ঊধর্ব, right: ঊর্ধ্ব, reason: garbled conjunct }
 - { song: s0232, wrong: আঘত, right: আঘাত, reason: missing vowel sign }
-- { song: s0246, wrong: ওই ), right: (ওই), reason: unmatched bracket }
+- { song: s0237, wrong: সমপন, right: সমাপন, reason: missing vowel sign }
+- { song: s0246, wrong: 'ওই )', right: '(ওই)', reason: unmatched bracket }
+- { song: s0263, wrong: ঘুর্ণি, right: ঘূর্ণি, reason: wrong vowel }
+- { song: s0263, wrong: চুর্ণি, right: চূর্ণি, reason: wrong vowel }
+- { song: s0273, wrong: ঝড় তে, right: ঝড় যে, reason: wrong letter }
+- { song: s0275, wrong: ত্রোধদাহ, right: ক্রোধদাহ, reason: ত্র for ক্র }
+- { song: s0287, wrong: প্রভাত্কালে, right: প্রভাতকালে, reason: stray hasanta }
+- { song: s0294, wrong: গান্খানি, right: গানখানি, reason: stray hasanta }
+- { song: s0308, wrong: ব্য্থা, right: ব্যথা, reason: stray hasanta }
+- { song: s0310, wrong: পরান্প্রিয়, right: পরানপ্রিয়, reason: stray hasanta }
+- { song: s0320, wrong: বাঁধন্হারা, right: বাঁধনহারা, reason: stray hasanta }
+- { song: s0345, wrong: ঈশান্কোণে, right: ঈশানকোণে, reason: stray hasanta }
+- { song: s0349, wrong: বসন্তী, right: বাসন্তী, reason: missing vowel sign }
+- { song: s0370, wrong: ভলোবাসায়, right: ভালোবাসায়, reason: missing vowel sign }
+- { song: s0371, wrong: আঁচ্ল, right: আঁচল, reason: stray hasanta }
+- { song: s0374, wrong: গন্ধ্সুধা, right: গন্ধসুধা, reason: stray hasanta }
+- { song: s0390, wrong: "ক'অরে", right: "ক'রে", reason: wrong vowel }
+- { song: s0399, wrong: ভাঙ্বে, right: ভাঙবে, reason: stray hasanta }
+- { song: s0403, wrong: পাষাণ্শৃঙ্খলে, right: পাষাণশৃঙ্খলে, reason: stray hasanta }
+- { song: s0416, wrong: ভাঙ্বে, right: ভাঙবে, reason: stray hasanta }
+- { song: s0416, wrong: হওয়ায়, right: হাওয়ায়, reason: missing vowel sign }
+- { song: s0432, wrong: কদম্কেশর, right: কদমকেশর, reason: stray hasanta }
+- { song: s0439, wrong: বিজুল্শিখা, right: বিজুলশিখা, reason: stray hasanta }
+- { song: s0470, wrong: আকাশ্পারে, right: আকাশপারে, reason: stray hasanta }
+- { song: s0484, wrong: উচ্ছ্বল, right: উচ্ছল, reason: garbled conjunct }
+- { song: s0500, wrong: 'স্বপ্নপ্রদোষে⤓ামি', right: 'স্বপ্নপ্রদোষে— আমি', reason: garbled character }
+- { song: s0503, wrong: আকূলি, right: আকুলি, reason: wrong vowel }
+- { song: s0524, wrong: গুঞ্জর তাল, right: গুঞ্জরতান, reason: wrong letter }
+- { song: s0542, wrong: বাঁধুর, right: বঁধুর, reason: stray vowel sign }
+- { song: s0544, wrong: 'মরি লো)', right: '(মরি লো)', reason: unmatched bracket }
+- { song: s0569, wrong: আনন্দ্ছন্দের, right: আনন্দছন্দের, reason: stray hasanta }
+- { song: s0569, wrong: নন্দন্পথচিরযাত্রী, right: নন্দনপথচিরযাত্রী, reason: stray hasanta }
+- { song: s0575, wrong: বঞ্জুল্নিকুঞ্জতলে, right: বঞ্জুলনিকুঞ্জতলে, reason: stray hasanta }
+- { song: s0601, wrong: 'ওই)', right: '(ওই)', reason: unmatched bracket }
+- { song: s0614, wrong: হৈল, right: হইল, reason: wrong vowel }
+- { song: s0616, wrong: 'কে)', right: '(কে)', reason: unmatched bracket }
+- { song: s0650, wrong: বরন্ছটাতে, right: বরনছটাতে, reason: stray hasanta }
+- { song: s0659, wrong: হরসরস, right: হরষরস, reason: wrong letter }
+- { song: s0674, wrong: মন্দে্র, right: মন্দ্রে, reason: garbled conjunct }
+- { song: s0688, wrong: ঊজ্জ্বল, right: উজ্জ্বল, reason: wrong vowel }
+- { song: s0703, wrong: অমি, right: আমি, reason: missing vowel sign }
+- { song: s0716, wrong: মৈত্রিবন্ধনপুণ্যমন্ত্র, right: মৈত্রীবন্ধনপুণ্যমন্ত্র, reason: wrong vowel }
+- { song: s0722, wrong: সারারত্রি, right: সারারাত্রি, reason: missing vowel sign }
+- { song: s0732, wrong: পখির, right: পাখির, reason: missing vowel sign }
+- { song: s0733, wrong: পবেনে, right: পবনে, reason: stray vowel sign }
+- { song: s0744, wrong: জগত্জনে, right: জগতজনে, reason: stray hasanta }
+- { song: s0752, wrong: ঊর্ধে, right: ঊর্ধ্বে, reason: garbled conjunct }
+- { song: s0762, wrong: ঊধর্বকরে, right: ঊর্ধ্বকরে, reason: garbled conjunct }
+- { song: s0780, wrong: দুঃখসহদুঃখভাগী, right: দুঃসহদুঃখভাগী, reason: wrong letter }
+- { song: s0783, wrong: বংলার, right: বাংলার, reason: missing vowel sign }
+- { song: s0801, wrong: ধূলিবিলুণ্ঠিন্ত, right: ধূলিবিলুণ্ঠিত, reason: garbled conjunct }
+- { song: s0813, wrong: সঞ্চ্লিতা, right: সঞ্চলিতা, reason: stray hasanta }
+- { song: s0839, wrong: ভিড়বি পরে, right: ভিড়বি পারে, reason: missing vowel sign }
+- { song: s0841, wrong: রঙের মতন, right: রঙের মাতন, reason: missing vowel sign }
+- { song: s0842, wrong: সকল বেলা, right: সকাল বেলা, reason: missing vowel sign }
+- { song: s0856, wrong: কুতুহলী, right: কুতূহলী, reason: wrong vowel }
+- { song: s0864, wrong: 'না না)', right: '(না না)', reason: unmatched bracket }
+- { song: s0889, wrong: ঘোলাবার, right: ভোলাবার, reason: wrong letter }
+- { song: s0892, wrong: 'না না না )', right: '(না না না)', reason: unmatched bracket }
+- { song: s0901, wrong: হযে, right: হয়ে, reason: য for য় }
+- { song: s0910, wrong: শান্ত-পান্থ, right: শ্রান্ত-পান্থ, reason: wrong letter }
+- { song: s0929, wrong: বাঁধন্খোলা, right: বাঁধনখোলা, reason: stray hasanta }
+- { song: s0942, wrong: ঝিল্লিঝ্ঙ্কারে, right: ঝিল্লিঝঙ্কারে, reason: stray hasanta }
+- { song: s0943, wrong: বেদনগুঞ্জ্ন, right: বেদনগুঞ্জন, reason: stray hasanta }
+- { song: s0977, wrong: মোরে ঃ, right: 'মোরে—', reason: garbled character }
+- { song: s0984, wrong: ত্রন্দন, right: ক্রন্দন, reason: ত্র for ক্র }
+- { song: s0999, wrong: ঊর্ধমুখে, right: ঊর্ধ্বমুখে, reason: garbled conjunct }
+- { song: s1001, wrong: ভলো, right: ভালো, reason: missing vowel sign }
+- { song: s1006, wrong: এসিছ, right: এসেছি, reason: letters out of order }
+- { song: s1030, wrong: ত্য্জিলাম, right: ত্যজিলাম, reason: stray hasanta }
+- { song: s1047, wrong: বিভাররী, right: বিভাবরী, reason: wrong letter }
+- { song: s1049, wrong: মঞ্জিল, right: মঞ্জুল, reason: wrong vowel }
+- { song: s1077, wrong: দেখাতে পরি, right: দেখাতে পারি, reason: missing vowel sign }
+- { song: s1115, wrong: কোথকার, right: কোথাকার, reason: missing vowel sign }
+- { song: s1118, wrong: প্ল্লবজালে, right: পল্লবজালে, reason: stray hasanta }
+- { song: s1145, wrong: সায়াহ্ণেরই, right: সায়াহ্নেরই, reason: garbled conjunct }
+- { song: s1160, wrong: ত্রন্দনময়, right: ক্রন্দনময়, reason: ত্র for ক্র }
+- { song: s1168, wrong: ত্রন্দন, right: ক্রন্দন, reason: ত্র for ক্র }
+- { song: s1174, wrong: ত্রন্দন, right: ক্রন্দন, reason: ত্র for ক্র }
+- { song: s1179, wrong: ত্রন্দন, right: ক্রন্দন, reason: ত্র for ক্র }
+- { song: s1179, wrong: অঁখিপাতে, right: আঁখিপাতে, reason: missing vowel sign }
+- { song: s1193, wrong: ঊধের্ব, right: ঊর্ধ্বে, reason: garbled conjunct }
+- { song: s1239, wrong: ত্রোড়, right: ক্রোড়, reason: ত্র for ক্র }
+- { song: s1254, wrong: জননীত্রোড়ে, right: জননীক্রোড়ে, reason: ত্র for ক্র }
+- { song: s1273, wrong: রুপের, right: রূপের, reason: wrong vowel }
+- { song: s1291, wrong: উচ্ছসিত, right: উচ্ছ্বসিত, reason: garbled conjunct }
+- { song: s1370, wrong: ক্ষয়েশষে, right: ক্ষয়শেষে, reason: letters out of order }
+- { song: s1391, wrong: সুরসুরধনীর, right: সুরসুরধুনীর, reason: missing vowel sign }
+- { song: s1425, wrong: পায়ের তরী, right: পারের তরী, reason: wrong letter }
+- { song: s1462, wrong: ডকলে, right: ডাকলে, reason: missing vowel sign }
+- { song: s1531, wrong: পিককূজন্পুষ্পবনে, right: পিককূজনপুষ্পবনে, reason: stray hasanta }
+- { song: s1581, wrong: সাঁপেছি, right: সঁপেছি, reason: stray vowel sign }
+- { song: s1587, wrong: সাঁপিব, right: সঁপিব, reason: stray vowel sign }
+- { song: s1602, wrong: সাঁপিবে, right: সঁপিবে, reason: stray vowel sign }
+- { song: s1605, wrong: পেঁছব, right: পৌঁছব, reason: wrong vowel }
+- { song: s1662, wrong: প্রাণবাঁধুরে, right: প্রাণবঁধুরে, reason: stray vowel sign }
+- { song: s1671, wrong: সাঁপেছি, right: সঁপেছি, reason: stray vowel sign }
+- { song: s1674, wrong: বাঁধু, right: বঁধু, reason: stray vowel sign }
+- { song: s1700, wrong: পুঁট্লি, right: পুঁটলি, reason: stray hasanta }
+- { song: s1709, wrong: বাঁধু, right: বঁধু, reason: stray vowel sign }
+- { song: s1726, wrong: '߾', right: '', reason: garbled character }
+- { song: s1735, wrong: রাজ্পুত, right: রাজপুত, reason: stray hasanta }
+- { song: s1744, wrong: ঘোম্টা, right: ঘোমটা, reason: stray hasanta }
+- { song: s1744, wrong: শরমে-মাথা, right: শরমে-মাখা, reason: wrong letter }
+- { song: s1746, wrong: '১৩', right: '', reason: page number in the text }
+- { song: s1746, wrong: চরণ-বরণ, right: চরণ-বারণ, reason: missing vowel sign }
+- { song: s1746, wrong: মিতে, right: মিটে, reason: wrong letter }
+- { song: s1747, wrong: '߾', right: '', reason: garbled character }
+- { song: s1757, wrong: তাও কন, right: তাও কেন, reason: missing vowel sign }
+- { song: s1758, wrong: 'cাঁদের', right: চাঁদের, reason: garbled character }
+- { song: s1758, wrong: "ক'র ্‌", right: কর্‌, reason: space inside a word }
+- { song: s1784, wrong: ভুরূভঙ্গে, right: ভুরুভঙ্গে, reason: wrong vowel }
+- { song: s1786, wrong: নাহি পরে, right: নাহি পারে, reason: missing vowel sign }
+- { song: s1792, wrong: '৫৯', right: '', reason: page number in the text }
+- { song: s1794, wrong: অলক্ষী, right: অলক্ষ্মী, reason: garbled conjunct }
+- { song: s1795, wrong: গোধুলিবেলায়, right: গোধূলিবেলায়, reason: wrong vowel }
+- { song: s1822, wrong: ছড়ো, right: ছাড়ো, reason: missing vowel sign }
+- { song: s1831, wrong: '⤗', right: "'", reason: garbled character }
+- { song: s1841, wrong: বকি, right: বাকি, reason: missing vowel sign }
+- { song: s1845, wrong: বন্ধনসঙ্গীতগুঞ্জরমুখরিত, right: বন্দনসঙ্গীতগুঞ্জরমুখরিত, reason: wrong letter }
+- { song: s1846, wrong: কেয়ুরেকঙ্কণে, right: কেয়ূরে কঙ্কণে, reason: wrong vowel }
+- { song: s1851, wrong: টঁযাকে, right: ট্যাঁকে, reason: garbled conjunct }
+- { song: s1860, wrong: ভাঙ্ছে, right: ভাঙছে, reason: stray hasanta }
+- { song: s1868, wrong: হৃদয়ামাঝ, right: হৃদয়মাঝ, reason: stray vowel sign }
+- { song: s1869, wrong: মুছৈব, right: মুছইব, reason: wrong vowel }
+- { song: s1869, wrong: ভিখিনি, right: তিখিনি, reason: wrong letter }
+- { song: s1871, wrong: অযি, right: অয়ি, reason: য for য় }
+- { song: s1871, wrong: দেযনু, right: দেয়নু, reason: য for য় }
+- { song: s1871, wrong: রাটায়ব, right: রটায়ব, reason: stray vowel sign }
+- { song: s1871, wrong: তয়গব, right: তয়াগব, reason: missing vowel sign }
+- { song: s1872, wrong: কুসুস্মশয়ন, right: কুসুমশয়ন, reason: garbled conjunct }
+- { song: s1872, wrong: সমরযি, right: সমরয়ি, reason: য for য় }
+- { song: s1874, wrong: ক্সমহ, right: ক্ষমহ, reason: garbled conjunct }
+- { song: s1874, wrong: চিহ্ণনু, right: চিহ্ননু, reason: garbled conjunct }
+- { song: s1874, wrong: ডরনু, right: ডারনু, reason: missing vowel sign }
+- { song: s1874, wrong: অদরিণী, right: আদরিণী, reason: missing vowel sign }
+- { song: s1877, wrong: ঢল্ঢল, right: ঢলঢল, reason: stray hasanta }
+- { song: s1877, wrong: ভৈ, right: ভই, reason: wrong vowel }
+- { song: s1878, wrong: বহৈ, right: বহই, reason: wrong vowel }
+- { song: s1878, wrong: দক্ষীণপবনে, right: দক্ষিণপবনে, reason: wrong vowel }
+- { song: s1879, wrong: ডরিয়া, right: ডারিয়া, reason: missing vowel sign }
+- { song: s1879, wrong: দুলৈ, right: দুলই, reason: wrong vowel }
+- { song: s1879, wrong: শুন্যকুঞ্জ, right: শূন্যকুঞ্জ, reason: wrong vowel }
+- { song: s1879, wrong: কানপথ, right: কাননপথ, reason: wrong letter }
+- { song: s1880, wrong: মলতিমাল, right: মালতিমাল, reason: missing vowel sign }
+- { song: s1881, wrong: বরখ্ত, right: বরখত, reason: stray hasanta }
+- { song: s1881, wrong: ঝটতি, right: ঝটিতি, reason: missing vowel sign }
+- { song: s1881, wrong: ভূলে, right: ভুলে, reason: wrong vowel }
+- { song: s1882, wrong: মঞ্জরীরাব, right: মঞ্জীররাব, reason: letters out of order }
+- { song: s1883, wrong: হৃদয, right: হৃদয়, reason: য for য় }
+- { song: s1883, wrong: গোপনযনজল, right: গোপনয়নজল, reason: য for য় }
+- { song: s1884, wrong: ভৈল, right: ভইল, reason: wrong vowel }
+- { song: s1884, wrong: যমিনামে, right: যমুনামে, reason: wrong vowel }
+- { song: s1885, wrong: ডরত, right: ডারত, reason: missing vowel sign }
+- { song: s1885, wrong: তূঁহুক, right: তুঁহুক, reason: wrong vowel }
+- { song: s1885, wrong: রবি অন, right: রবি অব, reason: wrong letter }
+- { song: s1886, wrong: গোপবধুজন, right: গোপবধূজন, reason: wrong vowel }
+- { song: s1886, wrong: ঘুছয়ি, right: ঘুচয়ি, reason: wrong letter }
+- { song: s1889, wrong: সাঁপিয়াছি, right: সঁপিয়াছি, reason: stray vowel sign }
+- { song: s1895, wrong: সাঁপিতে, right: সঁপিতে, reason: stray vowel sign }
+- { song: s1896, wrong: সাঁপিনু, right: সঁপিনু, reason: stray vowel sign }
+- { song: s1921, wrong: বোইশাখী, right: বৈশাখী, reason: wrong vowel }
+- { song: s1931, wrong: রেদ্র, right: রৌদ্র, reason: wrong vowel }
+- { song: s1943, wrong: জাল, right: জল, reason: stray vowel sign }
+- { song: s1955, wrong: শোইলশিরে, right: শৈলশিরে, reason: wrong vowel }
+- { song: s1979, wrong: বাঁধু, right: বঁধু, reason: stray vowel sign }
+- { song: s2018, wrong: পরিপুর্ণ, right: পরিপূর্ণ, reason: wrong vowel }
+- { song: s2078, wrong: সাঁপিতে, right: সঁপিতে, reason: stray vowel sign }
+- { song: s2087, wrong: সাঁপেছি, right: সঁপেছি, reason: stray vowel sign }
+- { song: s2090, wrong: সাঁপিয়াছি, right: সঁপিয়াছি, reason: stray vowel sign }
+- { song: s2099, wrong: সাঁপিলাম, right: সঁপিলাম, reason: stray vowel sign }
+- { song: s2103, wrong: 'তৃতীয়া।ো', right: 'তৃতীয়া।   ও', reason: garbled character }
+- { song: s2103, wrong: সাঁপেছে, right: সঁপেছে, reason: stray vowel sign }
+- { song: s2115, wrong: অনুকুল, right: অনুকূল, reason: wrong vowel }
+- { song: s2172, wrong: ভুঁ ড়ি, right: ভুঁড়ি, reason: space inside a word }
+- { song: s2206, wrong: স্থলিত, right: স্খলিত, reason: garbled conjunct }
+- { song: s2206, wrong: সারসসরসী, right: সারসসারসী, reason: missing vowel sign }
+- { song: s2241, wrong: বুঝেতে, right: বুঝিতে, reason: wrong vowel }
+- { song: s2244, wrong: কালিমাজনম, right: কলিকাজনম, reason: wrong letter }
+- { song: s2254, wrong: ফুল্প, right: ফুল্ল, reason: garbled conjunct }
+- { song: s2281, wrong: সাঁপি, right: সঁপি, reason: stray vowel sign }
+- { song: s2291, wrong: সাঁপে, right: সঁপে, reason: stray vowel sign }
+- { song: s2292, wrong: সাঁপিছে, right: সঁপিছে, reason: stray vowel sign }

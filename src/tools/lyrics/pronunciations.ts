@@ -4,8 +4,9 @@ import * as v from 'valibot';
 
 import { plainWord } from '@/src/bengali/romanise';
 import { DATA_DIR } from '@/src/tools/paths';
+import { readYaml } from '@/src/tools/sources/files';
 
-import { readCorrectionFile, SongId } from './correctionFile';
+import { SongId } from './corrections';
 
 const PRONUNCIATION_FILE = path.join(DATA_DIR, 'corrections', 'pronunciation.yaml');
 
@@ -24,5 +25,5 @@ const Pronunciations = v.strictObject({
 
 /** The words that are sung otherwise than the lexicon and the rules would have them. */
 export function readPronunciations(): v.InferOutput<typeof Pronunciations> {
-  return readCorrectionFile(PRONUNCIATION_FILE, Pronunciations);
+  return readYaml(PRONUNCIATION_FILE, Pronunciations);
 }
