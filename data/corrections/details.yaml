@@ -3,10 +3,47 @@
 songs:
   s0001: { section: গান, reason: 'পূজা 1 to 32 are গান; আশ্বাস is 241 to 252' }
   s0248: { year: 1914, reason: 'Written in ১৩২১, for Gitali; 1924 is a slip' }
+  s0152: { raag: NA, taal: NA, reason: The source marks both as guesses; tagoreweb has neither }
+  s0348: { taal: কাহারবা (বা দাদরা), reason: Garbled as বাদ আদরা }
+  s1373: { taal: তালফেরতা (দাদরা-ষষ্ঠী-কাহারবা-ঝাঁপতাল), reason: Brackets as in s0318 }
+  s2014: { taal: ষষ্ঠী (বা দাদরা), reason: An alternative without its বা }
+  s1397: { number: 26, reason: Two songs have 27; tagoreweb gives this one 26 }
+
+  s0007: { name: আলোকের এই ঝর্ণাধারায় ধুইয়ে দাও, reason: &lyrics As both editions of the lyrics }
+  s0032: { name: আনন্দলোকে মঙ্গলালোকে বিরাজ সত্যসুন্দর, reason: *lyrics }
+  s0132: { name: তোমারি রাগিণী জীবনকুঞ্জে বাজে যেন সদা বাজে গো, reason: *lyrics }
+  s0194: { name: 'যতবার আলো জ্বালাতে চাই, নিবে যায় বারে বারে', reason: *lyrics }
+  s0259: { name: 'দুখ দিয়েছ, দিয়েছ ক্ষতি নাই, কেন গো একেলা ফেলে রাখ', reason: *lyrics }
+  s0275: { name: সর্ব খর্বতারে দহে তব ক্রোধদাহ, reason: *lyrics }
+  s0358: { name: 'জয়যাত্রায় যাও গো, ওঠো জয়রথে তব', reason: *lyrics }
+  s0774: { name: সঙ্কোচের বিহ্বলতা নিজেরে অপমান, reason: *lyrics }
+  s0780: { name: মাতৃমন্দির-পুণ্য-অঙ্গন কর' মহোজ্জ্বল আজ হে, reason: *lyrics }
+  s1211: { name: 'শ্রান্ত কেন ওহে পান্থ, পথপ্রান্তে বসে একি খেলা', reason: *lyrics }
+  s1252: { name: জীবনে আমার যত আনন্দ পেয়েছি দিবস-রাত, reason: *lyrics }
+  s1329: { name: দেবাধিদেব মহাদেব, reason: *lyrics }
+  s1743: { name: "খেলা কর্\u200c, খেলা কর্\u200c তোরা কামিনীকুসুমগুলি", reason: *lyrics }
+  s1916: { name: কত ডেকে জাগাইছ মোরে, reason: *lyrics }
+  s1282: { name: আঁধার এল ব'লে, reason: As the lyrics }
+  s1872: { name: 'বাদরবরখন, নীরদগরজন, বিজুলিচমকন ঘোর', reason: As the lyrics }
+  s1600: { name: 'নয়ন তোমারে পায় না দেখিতে, রয়েছ নয়নে নয়নে', reason: Ended in a kirtan aside }
+  s2179: { name: কালী কালী বলো রে আজ, reason: Ran on into words that tagoreweb lacks }
+
+doubledSpaces:
+  reason: These files double about every second space, where the book has no gap
+  runs:
+    - [s0003, s0003]
+    - [s0008, s0008]
+    - [s0013, s0013]
+    - [s0015, s0015]
+    - [s0017, s0019]
+    - [s0121, s0138]
+    - [s0162, s0279]
+    - [s0664, s0680]
 
 spellings:
   section:
     - { right: গীতপঞ্চাশিকা, wrong: [গীতপঙ্চাশিকা], reason: Typing error }
+    - { right: প্রকৃতির প্রতিশোধ, wrong: [প্রকৃতির পরিশোধ], reason: The title of the play }
 
   tala:
     - { right: খেমটা, wrong: [খেম্টা], reason: The commoner spelling }
@@ -14,8 +51,8 @@ spellings:
   raga:
     - { right: ভূপালী, wrong: [ভূপালি], reason: The commoner spelling }
     - { right: মুলতান, wrong: [মুল্তান], reason: The commoner spelling }
-    - { right: আশাবরী, wrong: [আসোয়ারি], reason: The Brajabuli songs use an older name }
-    - { right: বেহাগ, wrong: [বিহাগ], reason: The Brajabuli songs use an older name }
+    - { right: আশাবরী, wrong: [আসোয়ারি], reason: An older form of the name }
+    - { right: বেহাগ, wrong: [বিহাগ], reason: An older form of the name }
     - { right: পাশ্চাত্য, wrong: [পাশ্চাত্ত্য], reason: The commoner spelling }
     - { right: মহীশূরী, wrong: [মহিশূরী], reason: 'As tagoreweb, and as মহীশূর elsewhere' }
     - { right: গৌড় সারং, wrong: [গৌড়সারং], reason: The commoner spacing }
@@ -68,6 +105,7 @@ spellings:
     - { right: কোলন, wrong: [কল্যন], reason: Cologne }
     - { right: পিনাং, wrong: [পিনাঙ], reason: The commoner spelling }
     - { right: রামগড়, wrong: [রামগড় পাহাড়], reason: One hill station }
+    - { right: পালকিতে, wrong: [পাল্কিতে], reason: One spelling }
     - { right: দক্ষিণ, wrong: [দক্ষিন], reason: Typing error }
     - { right: লক্ষ্ণৌ, wrong: [লক্ষ্নৌ], reason: Typing error }
     - { right: 'Cheyne Walk, লন্ডন', wrong: ['Chyene Walk, লন্ডন'], reason: Typing error }

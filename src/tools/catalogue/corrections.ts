@@ -6,6 +6,7 @@ import { DATA_DIR } from '@/src/tools/paths';
 import { readYaml } from '@/src/tools/sources/files';
 
 const Text = v.pipe(v.string(), v.nonEmpty());
+const SongId = v.pipe(v.string(), v.regex(/^s\d{4}$/));
 const Whole = v.pipe(v.number(), v.integer());
 
 const SpellingList = v.pipe(
@@ -23,12 +24,12 @@ const SongCorrection = v.strictObject({
   number: v.optional(Whole),
   raag: v.optional(Text),
   taal: v.optional(Text),
-  swaralipikar: v.optional(Text),
   reason: Text,
 });
 
 const DetailCorrections = v.strictObject({
-  songs: v.record(v.pipe(v.string(), v.regex(/^s\d{4}$/)), SongCorrection),
+  songs: v.record(SongId, SongCorrection),
+  doubledSpaces: v.strictObject({ runs: v.array(v.strictTuple([SongId, SongId])), reason: Text }),
   spellings: v.strictObject({
     section: SpellingList,
     tala: SpellingList,
@@ -37,7 +38,6 @@ const DetailCorrections = v.strictObject({
     place: SpellingList,
   }),
 });
-export type DetailCorrections = v.InferOutput<typeof DetailCorrections>;
 
-export const readDetailCorrections = (file = path.join(DATA_DIR, 'corrections', 'details.yaml')) =>
-  readYaml(file, DetailCorrections);
+export const readDetailCorrections = () =>
+  readYaml(path.join(DATA_DIR, 'corrections', 'details.yaml'), DetailCorrections);

@@ -7,7 +7,9 @@ export function tidyFirstLine(name: string): string {
   return name
     .replace(BRACKETS, ' ')
     .replace(END_PUNCTUATION, '$1')
-    .replace(/\s*(?:-{2,}|—|-(?=\s))\s*/g, '— ')
+    .replace(/\s*(?:-{2,}|—)\s*/g, '— ')
+    .replace(/ ?- ?/g, '-')
+    .replace(/ (['’]) /g, ' $1')
     .replace(/\s+(?=[।,;!?])/g, '')
     .replace(/([,;!?।])(?=[অ-হ])/g, '$1 ')
     .replace(/\s+/g, ' ')

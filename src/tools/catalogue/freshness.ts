@@ -20,6 +20,7 @@ export const PROJECT_INPUTS = [
   'src/tools/explanations/files.ts',
   'src/tools/lyrics',
   'src/tools/notation/files.ts',
+  'src/tools/paths.ts',
   'src/tools/sources',
 ];
 

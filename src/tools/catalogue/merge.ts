@@ -12,7 +12,7 @@ import { tidyFirstLine } from './firstLine';
 import { alternatives, oneName, people } from './names';
 import type { SongDraft } from './pack';
 import { pairWith } from './pairing';
-import { setVerse } from './verse';
+import { closeDoubledSpaces, setVerse } from './verse';
 
 const POET = 'রবীন্দ্রনাথ ঠাকুর';
 
@@ -21,7 +21,7 @@ const BORROWED_TUNE = /ভাঙা|লোকগীতির সুর|পাশ
 
 /** The songs of the three sources and the facts table as one list, in the book's order. */
 export function mergeSources(sourcesDir: string): SongDraft[] {
-  const { songs: fixes, spellings } = readDetailCorrections();
+  const { songs: fixes, doubledSpaces, spellings } = readDetailCorrections();
   const entries = readGitabitan(sourcesDir);
   const findTwin = pairWith(readTagoreweb(sourcesDir));
   const factsById = readSwarabitan();
@@ -42,7 +42,8 @@ export function mergeSources(sourcesDir: string): SongDraft[] {
       throw new DataError(metadataFile(sourcesDir), fault, entry.row);
     }
 
-    const text = correctText(id, entry.text);
+    const isDoubled = doubledSpaces.runs.some(([first, last]) => first <= id && id <= last);
+    const text = correctText(id, isDoubled ? closeDoubledSpaces(entry.text) : entry.text);
     const twin = findTwin(part.tagorewebName, text);
     const dated = twin && fitsYear(twin, entry.year) ? twin : undefined;
     const facts = factsById.get(id);

@@ -2,8 +2,8 @@ import type { TagorewebSong } from '@/src/tools/sources/tagoreweb';
 
 const GRAM_LENGTH = 4;
 
-/** Below this share of common letter runs, two texts are different songs. */
-const LEAST_LIKENESS = 0.3;
+/** The editions cut the plays differently, so it is enough that the shorter text is mostly shared. */
+const LEAST_OVERLAP = 0.6;
 
 export const lettersOf = (text: string) => text.replace(/[^\u0985-\u09B9\u09BE-\u09CC]/g, '');
 
@@ -33,8 +33,9 @@ function matcherFor(rows: readonly TagorewebSong[]) {
     const shared = rows.map(() => 0);
     for (const gram of grams) for (const index of rowsByGram.get(gram) ?? []) shared[index]!++;
     const likeness = shared.map((count, index) => (2 * count) / (grams.size + gramCounts[index]!));
-    const best = Math.max(...likeness);
-    return best >= LEAST_LIKENESS ? rows[likeness.indexOf(best)] : undefined;
+    const best = likeness.indexOf(Math.max(...likeness));
+    const overlap = shared[best]! / Math.min(grams.size, gramCounts[best]!);
+    return overlap >= LEAST_OVERLAP ? rows[best] : undefined;
   };
 }
 

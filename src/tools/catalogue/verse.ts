@@ -2,27 +2,20 @@ import { STANZA_BREAK } from '@/src/catalogue/stored';
 
 import { lettersOf } from './pairing';
 
-const STANZA_END = /(?:॥।?|[?!।]।)['’)]*$/;
+const STANZA_MARK = /॥।?|[?!।]।/;
+const STANZA_END = new RegExp(`(?:${STANZA_MARK.source})['’)]*$`);
 const SPACE_BEFORE_CLOSER = /(?<=\S) +(?=[।॥,;!?)\]]|—$)/gm;
 const SPACE_AFTER_OPENER = /(?<=[([]) +/g;
-const WORD_SPACE = /(?<=\S) +(?=\S)/g;
-
-/** Above this share of doubled word spaces, they come from the typing and not from the book. */
-const MOST_TRUE_GAPS = 0.3;
+const DOUBLED_SPACE = /(?<=\S) {2}(?=\S)/g;
 
 /** How many letters on each side of a line end must agree with the witness. */
 const CONTEXT_LETTERS = 6;
 
-function mendSpacing(text: string): string {
-  const tight = text
-    .replace(/ +$/gm, '')
-    .replace(SPACE_BEFORE_CLOSER, '')
-    .replace(SPACE_AFTER_OPENER, '');
-  const spaces = tight.match(WORD_SPACE) ?? [];
-  const doubled = spaces.filter((space) => space.length === 2).length;
-  if (doubled <= spaces.length * MOST_TRUE_GAPS) return tight;
-  return tight.replace(WORD_SPACE, (space) => (space.length === 2 ? ' ' : space));
-}
+/** For text in which two spaces come from the typing. Wider gaps are the book's, and stay. */
+export const closeDoubledSpaces = (text: string) => text.replace(DOUBLED_SPACE, ' ');
+
+const mendSpacing = (text: string) =>
+  text.replace(/ +$/gm, '').replace(SPACE_BEFORE_CLOSER, '').replace(SPACE_AFTER_OPENER, '');
 
 function removeCommonIndent(lines: string[]): string[] {
   const indent = Math.min(...lines.filter(Boolean).map((line) => line.search(/\S/)));
@@ -31,10 +24,7 @@ function removeCommonIndent(lines: string[]): string[] {
 
 /** The witness has no line ends, so a stanza mark in it is placed by the letters around it. */
 function endsInWitness(lines: string[], witness: string): boolean[] {
-  const stanzas = witness
-    .split(/॥|[?!।]।/)
-    .map(lettersOf)
-    .filter(Boolean);
+  const stanzas = witness.split(STANZA_MARK).map(lettersOf).filter(Boolean);
   const letters = lines.map(lettersOf);
   const ends = lines.map(() => false);
   let from = 0;

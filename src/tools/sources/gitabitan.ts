@@ -38,11 +38,12 @@ function readSongText(file: string): string {
 
 export function readGitabitan(sourcesDir: string): GitabitanSong[] {
   const file = metadataFile(sourcesDir);
+  const entries = readTable(file, MetadataRow);
   const songsDir = path.join(sourcesDir, 'gitabitan', 'songs');
   const unlisted = new Set(readdirSync(songsDir).filter((name) => /^\d{5}\.txt$/.test(name)));
   const seen = new Set<string>();
 
-  const songs = readTable(file, MetadataRow).map((entry) => {
+  const songs = entries.map((entry) => {
     if (seen.has(entry.id)) throw new DataError(file, `id ${entry.id} is used twice`, entry.row);
     seen.add(entry.id);
     unlisted.delete(`${entry.id}.txt`);
