@@ -7,6 +7,7 @@ export const LYRICS_ZOOM = { min: 0.8, max: 2.5, step: 0.1, initial: 1 } as cons
 export const NOTATION_ZOOM = { min: 1, max: 5 } as const;
 
 export const MAX_RECENT_VIEWS = 30;
+export const STORAGE_TIMEOUT_MS = 3_000;
 
 export const CONTENT_TIMEOUT_MS = 10_000;
 export const MAX_CONTENT_FILE_BYTES = 25 * MEGABYTE;

@@ -38,3 +38,15 @@ export const SORT_KEY_LABELS: Record<SortKey, string> = {
   place: 'Place',
   poetAge: 'Poet’s age',
 };
+
+export type ListOrder = SortKey | 'bestMatch';
+
+export const ORDER_LABELS: Record<ListOrder, string> = {
+  bestMatch: 'Best match',
+  ...SORT_KEY_LABELS,
+};
+
+export const DIRECTION_LABELS: Record<SortDirection, string> = {
+  asc: 'Ascending',
+  desc: 'Descending',
+};

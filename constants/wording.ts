@@ -1,6 +1,12 @@
-/** The messages whose exact words the product specification fixes. */
+export const APP_NAME = 'Rabindra Sangeet Lyrics';
+
+/** The messages that stand for a state of the app. */
 export const WORDING = {
   libraryFailed: 'Could not open song library',
+  sampleSongbook:
+    'This is a sample songbook, not Tagore’s songs. For the real ones, run npm start again while online, or set SONG_SOURCES to their folder.',
+  storageFailed:
+    'Could not save or read your favourites and settings. Check that the device has free space.',
   noMatch: 'No songs match',
   noFavourites: 'Star a song to keep it here',
   missingValue: '—',

@@ -1,0 +1,1 @@
+export { startSite as default } from './site';

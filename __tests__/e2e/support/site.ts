@@ -1,0 +1,42 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import path from 'node:path';
+
+import sirv from 'sirv';
+
+import { startContentServer } from '@/src/tools/content/server';
+import { runPackage } from '@/src/tools/runPackage';
+import { findLocalSources } from '@/src/tools/sources/locate';
+
+import { APP_PORT, CONTENT_PORT, CONTENT_URL, WEB_DIR } from './settings';
+
+/** A host with no rewrite rules, as plain as any that the release may meet. */
+export async function serveFolder(dir, port = 0) {
+  const server = createServer(sirv(dir, { etag: true })).listen(port, '127.0.0.1');
+  await once(server, 'listening');
+  return {
+    url: `http://127.0.0.1:${server.address().port}`,
+    close() {
+      server.close();
+      server.closeAllConnections();
+    },
+  };
+}
+
+/** Builds and serves the web release and its content. E2E_REUSE_BUILD=1 skips the build. */
+export async function startSite() {
+  if (!findLocalSources()) throw new Error('This needs the real songs (see docs/data.md).');
+  if (!process.env.E2E_REUSE_BUILD) {
+    await runPackage(
+      'tsx/cli',
+      ['src/tools/commands/build.ts', '--only', 'web', '--out', path.dirname(WEB_DIR)],
+      { EXPO_PUBLIC_CONTENT_URL: CONTENT_URL },
+    );
+  }
+  const app = await serveFolder(WEB_DIR, APP_PORT);
+  const content = await startContentServer({ port: CONTENT_PORT });
+  return async () => {
+    app.close();
+    await content.close();
+  };
+}

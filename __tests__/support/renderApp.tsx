@@ -1,0 +1,24 @@
+import { act, fireEvent, renderRouter, screen, waitFor } from 'expo-router/testing-library';
+
+import { openCatalogue } from '@/src/catalogue/catalogue';
+import { readStored } from '@/src/catalogue/readStored';
+import { buildSampleCatalogue } from '@/src/tools/catalogue/sample';
+
+export const storedSample = buildSampleCatalogue();
+export const sampleSongs = openCatalogue(storedSample).songs;
+
+/** Starts the whole app at an address, as a cold start does. Timers are fake from here on. */
+export async function renderApp(initialUrl = '/', stored = storedSample) {
+  readStored.mockImplementation(async () => stored);
+  const app = renderRouter('./app', { initialUrl });
+  await waitFor(() => expect(screen.queryByLabelText('Opening the song library')).toBeNull());
+  await settle();
+  return app;
+}
+
+export const settle = (milliseconds = 0) => act(() => jest.advanceTimersByTimeAsync(milliseconds));
+
+export async function press(role, name) {
+  fireEvent.press(screen.getByRole(role, { name }));
+  await settle();
+}

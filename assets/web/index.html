@@ -1,0 +1,47 @@
+<!doctype html>
+<html lang="%LANG_ISO_CODE%">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
+    <meta name="description" content="All 2,276 songs of Tagore’s Gitabitan, offline and free." />
+    <meta name="color-scheme" content="light dark" />
+    <meta name="theme-color" media="(prefers-color-scheme: light)" content="#FAF5EA" />
+    <meta name="theme-color" media="(prefers-color-scheme: dark)" content="#191512" />
+    <title>%WEB_TITLE%</title>
+    <style>
+      html {
+        --paper: #faf5ea;
+        --rule: #ddd1ba;
+        --accent: #a23b1e;
+        background: var(--paper);
+        scrollbar-color: var(--rule) transparent;
+      }
+      @media (prefers-color-scheme: dark) {
+        html {
+          --paper: #191512;
+          --rule: #40372f;
+          --accent: #e8906b;
+        }
+      }
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        overflow: hidden;
+      }
+      #root {
+        display: flex;
+      }
+      :focus-visible {
+        outline: 2px solid var(--accent);
+        outline-offset: -2px;
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>This songbook needs JavaScript.</noscript>
+    <div id="root"></div>
+  </body>
+</html>

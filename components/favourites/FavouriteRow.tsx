@@ -1,0 +1,65 @@
+import { useRef } from 'react';
+import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { XStack } from 'tamagui';
+
+import { SongRow } from '@/components/shared/SongRow';
+import type { Song } from '@/src/catalogue/song';
+import { IconButton } from '@/src/ui/IconButton';
+import { Star } from '@/src/ui/icons';
+import { GUTTER } from '@/src/ui/metrics';
+import { Text } from '@/src/ui/Text';
+
+const REMOVING_DISTANCE = 96;
+
+interface FavouriteRowProps {
+  song: Song;
+  onOpen: () => void;
+  onRemove: () => void;
+}
+
+export function FavouriteRow({ song, onOpen, onRemove }: FavouriteRowProps) {
+  // A drag with a mouse ends in a click on the row, which must not open the song.
+  const isSwiping = useRef(false);
+  const unlessSwiping = (action: () => void) => () => {
+    if (!isSwiping.current) action();
+  };
+  return (
+    <Swipeable
+      testID={`swipe-${song.id}`}
+      rightThreshold={REMOVING_DISTANCE}
+      overshootRight={false}
+      renderRightActions={() => <RemoveStrip />}
+      onSwipeableOpenStartDrag={() => (isSwiping.current = true)}
+      onSwipeableClose={() => (isSwiping.current = false)}
+      onSwipeableOpen={onRemove}
+    >
+      <XStack alignItems="center" paddingRight={4} backgroundColor="$paper">
+        <SongRow song={song} onPress={unlessSwiping(onOpen)} />
+        <IconButton
+          label={`Remove from favourites: ${song.firstLine}`}
+          icon={Star}
+          tone="accent"
+          filled
+          onPress={unlessSwiping(onRemove)}
+        />
+      </XStack>
+    </Swipeable>
+  );
+}
+
+function RemoveStrip() {
+  return (
+    <XStack
+      aria-hidden
+      flex={1}
+      alignItems="center"
+      justifyContent="flex-end"
+      paddingHorizontal={GUTTER}
+      backgroundColor="$accent"
+    >
+      <Text variant="label" tone="paper">
+        Remove
+      </Text>
+    </XStack>
+  );
+}

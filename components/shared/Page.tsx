@@ -1,0 +1,27 @@
+import { useFocusEffect, useIsFocused } from 'expo-router';
+import { useCallback, type PropsWithChildren } from 'react';
+import { Platform } from 'react-native';
+
+import { APP_NAME, WORDING } from '@/constants/wording';
+import { useStorageFailure } from '@/hooks/useStorageFailure';
+import { Notice } from '@/src/ui/Notice';
+import { Screen } from '@/src/ui/Screen';
+
+/** A screen of the open library. It names the browser's tab, and reports a failed save. */
+export function Page({ title, children }: PropsWithChildren<{ title: string }>) {
+  const { hasFailed, retry } = useStorageFailure();
+  const isFocused = useIsFocused();
+  useFocusEffect(
+    useCallback(() => {
+      if (Platform.OS === 'web') document.title = `${title} – ${APP_NAME}`;
+    }, [title]),
+  );
+  return (
+    <Screen isCovered={!isFocused}>
+      {hasFailed && isFocused && (
+        <Notice message={WORDING.storageFailed} action={{ label: WORDING.retry, onPress: retry }} />
+      )}
+      {children}
+    </Screen>
+  );
+}

@@ -1,0 +1,63 @@
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { XStack } from 'tamagui';
+
+import type { Song } from '@/src/catalogue/song';
+import { Pressable } from '@/src/ui/Pressable';
+import { Text } from '@/src/ui/Text';
+import { usePalette } from '@/src/ui/usePalette';
+
+const TABS = ['Lyrics', 'Details', 'Transliteration', 'Notation', 'Explanation'] as const;
+
+export type SongTab = (typeof TABS)[number];
+
+export const tabsOf = (song: Song): readonly SongTab[] =>
+  TABS.filter((tab) => tab !== 'Transliteration' || song.transliteration !== null);
+
+interface SongTabsProps {
+  tabs: readonly SongTab[];
+  chosen: SongTab;
+  onChoose: (tab: SongTab) => void;
+}
+
+/** All five labels on one row take about this many ems. */
+const FULL_ROW_EMS = 27.5;
+
+/** Wraps onto a second row under large text, so that no tab hides off the side. */
+export function SongTabs({ tabs, chosen, onChoose }: SongTabsProps) {
+  const { accent } = usePalette();
+  const { width } = useWindowDimensions();
+  const fontSize = tabs.length < TABS.length ? 14 : Math.min(14, width / FULL_ROW_EMS);
+  return (
+    <XStack
+      role="tablist"
+      flexWrap="wrap"
+      paddingHorizontal={4}
+      borderBottomWidth={StyleSheet.hairlineWidth}
+      borderColor="$rule"
+    >
+      {tabs.map((tab) => (
+        <Pressable
+          key={tab}
+          role="tab"
+          aria-selected={tab === chosen}
+          onPress={() => onChoose(tab)}
+          style={[styles.tab, { borderColor: tab === chosen ? accent : 'transparent' }]}
+        >
+          <Text variant="caption" tone={tab === chosen ? 'accent' : 'quiet'} style={{ fontSize }}>
+            {tab}
+          </Text>
+        </Pressable>
+      ))}
+    </XStack>
+  );
+}
+
+const styles = StyleSheet.create({
+  tab: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: 3,
+    borderBottomWidth: 2,
+  },
+});

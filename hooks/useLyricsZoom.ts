@@ -1,0 +1,35 @@
+import { useState } from 'react';
+import { Gesture } from 'react-native-gesture-handler';
+
+import { clampLyricsZoom } from '@/src/store/settings';
+
+import { useSaveSetting, useSetting } from './useSettings';
+
+/** Each step reflows the verse, so a pinch moves in steps that the eye can just see. */
+const PINCH_STEP = 0.02;
+
+/** The lyrics zoom: the saved one, or the one under the fingers until they lift. */
+export function useLyricsZoom() {
+  const savedZoom = useSetting('lyricsZoom');
+  const saveSetting = useSaveSetting();
+  const [pinchedZoom, setPinchedZoom] = useState<number | null>(null);
+  const zoomAt = (scale: number) =>
+    clampLyricsZoom(Math.round((savedZoom * scale) / PINCH_STEP) * PINCH_STEP);
+
+  function pinchGesture(place: { hold(screenY: number): void; release(): void }) {
+    const pinch = Gesture.Pinch()
+      .withTestId('lyrics-pinch')
+      .runOnJS(true)
+      .onStart(({ focalY }) => place.hold(focalY))
+      .onUpdate(({ scale }) => setPinchedZoom(zoomAt(scale)))
+      .onEnd(({ scale }) => {
+        saveSetting({ name: 'lyricsZoom', value: zoomAt(scale) });
+        setPinchedZoom(null);
+        place.release();
+      });
+    // Unless the two are declared simultaneous, the scroll view cancels the pinch.
+    return Gesture.Simultaneous(pinch, Gesture.Native());
+  }
+
+  return { zoom: pinchedZoom ?? savedZoom, isPinching: pinchedZoom !== null, pinchGesture };
+}

@@ -1,0 +1,15 @@
+import { useStore } from 'zustand';
+
+import { putSetting, settingsFrom, type Setting, type Settings } from '@/src/store/settings';
+
+import { useLibrary } from './useLibrary';
+
+export function useSetting<Name extends keyof Settings>(name: Name): Settings[Name] {
+  const { settings } = useLibrary().userData;
+  return useStore(settings.store, ({ entries }) => settingsFrom(entries)[name]);
+}
+
+export function useSaveSetting() {
+  const { settings } = useLibrary().userData;
+  return (setting: Setting) => settings.change(putSetting(setting));
+}

@@ -1,0 +1,47 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { loadAsync as loadFonts } from 'expo-font';
+import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+
+import { openCatalogue } from '@/src/catalogue/catalogue';
+import { rowCaptioner } from '@/src/catalogue/namesakes';
+import { readStored } from '@/src/catalogue/readStored';
+import { createUserData, type UserData } from '@/src/store/userData';
+import { FONT_FILES } from '@/src/ui/fonts';
+
+import type { Library } from './useLibrary';
+
+type StartUp = { status: 'loading' | 'failed' } | { status: 'ready'; library: Library };
+
+async function openLibrary(userData: UserData): Promise<Library> {
+  const [stored] = await Promise.all([
+    readStored(),
+    userData.sync(),
+    // Without its own fonts the book is still readable in the system's.
+    loadFonts(FONT_FILES).catch(() => undefined),
+  ]);
+  const catalogue = openCatalogue(stored);
+  return { catalogue, captionOf: rowCaptioner(catalogue.songs), userData };
+}
+
+export function useStartUp() {
+  const [userData] = useState(() => createUserData(AsyncStorage));
+  const [startUp, setStartUp] = useState<StartUp>({ status: 'loading' });
+  const isLoading = startUp.status === 'loading';
+
+  useEffect(() => {
+    if (!isLoading) return;
+    openLibrary(userData).then(
+      (library) => setStartUp({ status: 'ready', library }),
+      () => setStartUp({ status: 'failed' }),
+    );
+  }, [isLoading, userData]);
+
+  // Leaving is a last chance for a failed save; coming back picks up another browser tab's changes.
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', () => void userData.sync());
+    return () => subscription.remove();
+  }, [userData]);
+
+  return { startUp, retry: () => setStartUp({ status: 'loading' }) };
+}

@@ -1,0 +1,30 @@
+import type { DetailKey, SortKey } from '@/constants/sortKeys';
+import { WORDING } from '@/constants/wording';
+
+import type { Song } from './song';
+
+const BENGALI_DIGITS = '০১২৩৪৫৬৭৮৯';
+
+/** A detail as it is shown: the Bengali year in Bengali digits, with its era. */
+export function formatValue(key: SortKey, value: string | number): string {
+  if (key !== 'bengaliYear') return String(value);
+  const year = String(value).replace(/\d/g, (digit) => BENGALI_DIGITS.charAt(Number(digit)));
+  return `${year} ${WORDING.bengaliEra}`;
+}
+
+/** As `formatValue`, for places with no label beside it, where a bare number would puzzle. */
+export function formatValueAlone(key: SortKey, value: string | number): string {
+  if (key === 'volumeNo') return `Volume ${value}`;
+  if (key === 'poetAge') return `Age ${value}`;
+  return formatValue(key, value);
+}
+
+/** Those of the given details that the song has, on one line. */
+export function describe(song: Song, keys: readonly DetailKey[]): string {
+  return keys
+    .flatMap((key) => (song[key] === null ? [] : formatValueAlone(key, song[key])))
+    .join(' · ');
+}
+
+export const countSongs = (count: number) =>
+  `${String(count).replace(/\B(?=(\d{3})+$)/g, ',')} ${count === 1 ? 'song' : 'songs'}`;

@@ -1,0 +1,47 @@
+import * as v from 'valibot';
+
+import { LYRICS_ZOOM } from '@/constants/limits';
+import { SORT_DIRECTIONS, SORT_KEYS, type SortDirection, type SortKey } from '@/constants/sortKeys';
+
+import type { Change } from './storedList';
+
+export interface Settings {
+  readonly lyricsZoom: number;
+  readonly keepAwake: boolean;
+  readonly sortKey: SortKey;
+  readonly sortDir: SortDirection;
+}
+
+const DEFAULT_SETTINGS: Settings = {
+  lyricsZoom: LYRICS_ZOOM.initial,
+  keepAwake: true,
+  sortKey: 'firstLine',
+  sortDir: 'asc',
+};
+
+const setting = <Name extends keyof Settings>(name: Name, value: v.GenericSchema<Settings[Name]>) =>
+  v.object({ name: v.literal(name), value });
+
+/** One entry for each setting, so that a bad one leaves the others as they were. */
+export const SettingSchema = v.variant('name', [
+  setting(
+    'lyricsZoom',
+    v.pipe(v.number(), v.minValue(LYRICS_ZOOM.min), v.maxValue(LYRICS_ZOOM.max)),
+  ),
+  setting('keepAwake', v.boolean()),
+  setting('sortKey', v.picklist(SORT_KEYS)),
+  setting('sortDir', v.picklist(SORT_DIRECTIONS)),
+]);
+
+export type Setting = v.InferOutput<typeof SettingSchema>;
+
+export const settingsFrom = (entries: readonly Setting[]): Settings =>
+  entries.reduce((settings, { name, value }) => ({ ...settings, [name]: value }), DEFAULT_SETTINGS);
+
+export const putSetting =
+  (changed: Setting): Change<Setting> =>
+  (entries) => [...entries.filter(({ name }) => name !== changed.name), changed];
+
+/** The nearest zoom that can be stored: in range, and a whole percentage. */
+export const clampLyricsZoom = (zoom: number) =>
+  Math.round(Math.min(LYRICS_ZOOM.max, Math.max(LYRICS_ZOOM.min, zoom)) * 100) / 100;

@@ -1,0 +1,44 @@
+import path from 'node:path';
+import { parseArgs } from 'node:util';
+
+import * as v from 'valibot';
+
+import { ensureCatalogue } from '../catalogue/ensure';
+import { exportApp, PLATFORMS } from '../release/exportApp';
+import { checkRelease } from '../release/requirements';
+import { runCommand } from '../runCommand';
+
+const Options = v.object({
+  out: v.string(),
+  only: v.optional(v.picklist(PLATFORMS, `--only takes one of ${PLATFORMS.join(', ')}`)),
+  'base-path': v.pipe(
+    v.string(),
+    v.regex(/^(\/[\w.-]+)*\/?$/, '--base-path takes a path such as /songs'),
+    v.transform((base) => base.replace(/\/$/, '')),
+  ),
+  prepare: v.boolean(),
+});
+
+runCommand(async () => {
+  const { values } = parseArgs({
+    options: {
+      out: { type: 'string', default: 'dist' },
+      only: { type: 'string' },
+      'base-path': { type: 'string', default: '' },
+      // For EAS, which does its own bundling.
+      prepare: { type: 'boolean', default: false },
+    },
+  });
+  const options = v.parse(Options, values);
+  const contentUrl = process.env.EXPO_PUBLIC_CONTENT_URL;
+
+  const { edition } = await ensureCatalogue();
+  if (options.prepare && process.env.EAS_BUILD_PROFILE === 'development') return;
+  checkRelease(edition, contentUrl);
+  if (options.prepare) return;
+
+  for (const platform of options.only ? [options.only] : PLATFORMS) {
+    const dir = path.resolve(options.out, platform);
+    await exportApp(platform, dir, { contentUrl, basePath: options['base-path'] });
+  }
+});

@@ -1,0 +1,20 @@
+import { ensureCatalogue } from '../catalogue/ensure';
+import { startContentServer } from '../content/server';
+import { runCommand } from '../runCommand';
+import { runExpo } from '../runPackage';
+
+runCommand(async () => {
+  await ensureCatalogue();
+  const expoArguments = process.argv.slice(2);
+
+  // A phone reaches the content as it reaches the app: over the local network, unless told not to.
+  const host = expoArguments.includes('--localhost') ? 'localhost' : '0.0.0.0';
+  const content = await startContentServer({ host });
+  console.log(`Notation and explanations are served on port ${content.port}.`);
+
+  const client = expoArguments.includes('--dev-client') ? [] : ['--go'];
+  await runExpo(['start', ...client, ...expoArguments], {
+    EXPO_PUBLIC_CONTENT_PORT: String(content.port),
+  });
+  await content.close();
+});

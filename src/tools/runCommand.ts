@@ -1,0 +1,7 @@
+/** Runs a command's work, and turns a failure into one plain message and an exit code. */
+export function runCommand(work: () => Promise<void>) {
+  work().catch((error: unknown) => {
+    console.error(error instanceof Error ? error.message : error);
+    process.exit(1);
+  });
+}

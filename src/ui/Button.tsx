@@ -1,0 +1,44 @@
+import { StyleSheet } from 'react-native';
+
+import type { Icon } from './icons';
+import { CORNER, GUTTER } from './metrics';
+import { Pressable, type PressableProps } from './Pressable';
+import { Text } from './Text';
+import { usePalette } from './usePalette';
+
+interface ButtonProps extends Omit<PressableProps, 'children'> {
+  label: string;
+  icon?: Icon;
+  /** `solid` is for the one main action of a screen. */
+  variant?: 'solid' | 'plain';
+}
+
+export function Button({ label, icon: Icon, variant = 'plain', style, ...props }: ButtonProps) {
+  const palette = usePalette();
+  const isSolid = variant === 'solid';
+  const tone = isSolid ? 'paper' : 'accent';
+  return (
+    <Pressable
+      {...props}
+      style={[styles.button, isSolid && [styles.solid, { backgroundColor: palette.accent }], style]}
+    >
+      {Icon && <Icon aria-hidden size={18} color={palette[tone]} />}
+      <Text variant="label" tone={tone} style={styles.label}>
+        {label}
+      </Text>
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    paddingHorizontal: 10,
+    borderRadius: CORNER,
+  },
+  solid: { paddingHorizontal: GUTTER * 1.5 },
+  label: { flexShrink: 1 },
+});

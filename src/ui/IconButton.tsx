@@ -1,0 +1,41 @@
+import { StyleSheet } from 'react-native';
+
+import type { Icon } from './icons';
+import { TOUCH_TARGET } from './metrics';
+import type { ColourRole } from './palette';
+import { Pressable, type PressableProps } from './Pressable';
+import { usePalette } from './usePalette';
+
+interface IconButtonProps extends Omit<PressableProps, 'children'> {
+  /** What a screen reader calls the button. */
+  label: string;
+  icon: Icon;
+  tone?: ColourRole;
+  filled?: boolean;
+}
+
+export function IconButton({
+  label,
+  icon: Icon,
+  tone = 'ink',
+  filled = false,
+  style,
+  ...props
+}: IconButtonProps) {
+  const colour = usePalette()[tone];
+  return (
+    <Pressable aria-label={label} {...props} style={[styles.button, style]}>
+      <Icon
+        aria-hidden
+        size={22}
+        strokeWidth={1.75}
+        color={colour}
+        fill={filled ? colour : 'none'}
+      />
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { alignItems: 'center', justifyContent: 'center', borderRadius: TOUCH_TARGET / 2 },
+});

@@ -1,0 +1,103 @@
+import BottomSheet, {
+  BottomSheetBackdrop,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet';
+import type { PropsWithChildren } from 'react';
+import { Modal, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { XStack } from 'tamagui';
+
+import { IconButton } from './IconButton';
+import { X } from './icons';
+import { GUTTER } from './metrics';
+import { Text } from './Text';
+import { usePalette } from './usePalette';
+
+const MAX_SHEET_WIDTH = 520;
+const OPENING = { duration: 200 };
+
+interface SheetProps extends PropsWithChildren {
+  title: string;
+  onClose: () => void;
+}
+
+/** Open while it is mounted. The Modal brings Android's Back, Escape and a focus trap. */
+export function Sheet({ title, onClose, children }: SheetProps) {
+  const insets = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <GestureHandlerRootView style={styles.fill} onAccessibilityEscape={onClose}>
+        <BottomSheet
+          // Left accessible, the whole sheet would be one item to a screen reader.
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          enablePanDownToClose
+          animationConfigs={OPENING}
+          topInset={insets.top + GUTTER * 2}
+          style={{ marginHorizontal: Math.max(0, (width - MAX_SHEET_WIDTH) / 2) }}
+          backdropComponent={Backdrop}
+          backgroundComponent={Background}
+          handleComponent={null}
+          onClose={onClose}
+        >
+          <BottomSheetScrollView
+            stickyHeaderIndices={[0]}
+            contentContainerStyle={{ paddingBottom: insets.bottom + GUTTER }}
+          >
+            <View>
+              <XStack
+                alignItems="center"
+                backgroundColor="$paper"
+                borderTopLeftRadius={GUTTER}
+                borderTopRightRadius={GUTTER}
+                padding={6}
+                paddingLeft={GUTTER}
+              >
+                <Text role="heading" variant="verse" style={styles.fill}>
+                  {title}
+                </Text>
+                <IconButton label="Close" icon={X} onPress={onClose} />
+              </XStack>
+            </View>
+            {children}
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+function Backdrop(props: BottomSheetBackdropProps) {
+  return (
+    <View aria-hidden style={StyleSheet.absoluteFill}>
+      <BottomSheetBackdrop
+        {...props}
+        appearsOnIndex={0}
+        disappearsOnIndex={-1}
+        accessible={false}
+        accessibilityRole="none"
+      />
+    </View>
+  );
+}
+
+function Background({ style }: BottomSheetBackgroundProps) {
+  return <View style={[style, styles.background, { backgroundColor: usePalette().paper }]} />;
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  background: { borderTopLeftRadius: GUTTER, borderTopRightRadius: GUTTER, pointerEvents: 'none' },
+});

@@ -1,0 +1,53 @@
+import { ActivityIndicator, ScrollView, StyleSheet } from 'react-native';
+import { YStack } from 'tamagui';
+
+import { Button } from './Button';
+import type { Icon } from './icons';
+import { GUTTER } from './metrics';
+import { Text } from './Text';
+import { usePalette } from './usePalette';
+
+interface StateMessageProps {
+  message: string;
+  /** What to do next, or more about the cause. */
+  hint?: string;
+  icon?: Icon;
+  action?: { label: string; onPress: () => void };
+}
+
+/** Fills a screen that is empty or has failed. */
+export function StateMessage({ message, hint, icon: Icon, action }: StateMessageProps) {
+  const { quiet } = usePalette();
+  return (
+    <ScrollView contentContainerStyle={styles.centre} keyboardShouldPersistTaps="handled">
+      {Icon && <Icon aria-hidden size={32} strokeWidth={1.25} color={quiet} />}
+      <YStack role="status" aria-live="polite" gap={4} maxWidth={340}>
+        <Text variant="verse" style={styles.text}>
+          {message}
+        </Text>
+        {hint !== undefined && (
+          <Text variant="caption" tone="quiet" style={styles.text}>
+            {hint}
+          </Text>
+        )}
+      </YStack>
+      {action && <Button variant="solid" {...action} />}
+    </ScrollView>
+  );
+}
+
+export function Loading({ label }: { label: string }) {
+  const { accent } = usePalette();
+  return <ActivityIndicator aria-label={label} color={accent} size="large" style={styles.centre} />;
+}
+
+const styles = StyleSheet.create({
+  centre: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: GUTTER,
+    padding: GUTTER * 1.5,
+  },
+  text: { textAlign: 'center' },
+});

@@ -1,0 +1,88 @@
+import { opensWithSpeaker } from './speakers';
+import { SPACE_WIDTH, textWidth } from './textWidth';
+
+/** A line of the book, with its spaces read as the printer meant them. Lengths are in ems. */
+export interface ShapedLine {
+  /** Its place in the text split at line ends. */
+  readonly index: number;
+  readonly opensStanza: boolean;
+  readonly speaker: string | null;
+  /** A word or two set in the margin, to the left of the verse. */
+  readonly hung: string | null;
+  /** False for a line that starts back in the margin. */
+  readonly clearsMargin: boolean;
+  readonly indent: number;
+  /** The rest of the line, divided at its mid-line gaps. */
+  readonly phrases: readonly string[];
+}
+
+const GAP = / {2,}/;
+const MAX_HUNG_WIDTH = 3.4;
+const MAX_HUNG_END = 4.4;
+/** The typists aligned by eye, so indents this close together are one indent. */
+const INDENT_JITTER = 0.8;
+
+/** Reads the shape from the Bengali; a transliteration, line for line the same, borrows it. */
+export function shapeVerse(lyrics: string, transliteration: string | null = null): ShapedLine[] {
+  const texts = lyrics.split('\n');
+  const shownTexts = transliteration?.split('\n') ?? texts;
+  const lines = texts.flatMap((text, index) => (text.trim() === '' ? [] : [readLine(text, index)]));
+  const margin = findMargin(lines);
+
+  const placed = lines.map((line) => {
+    const hangs = margin > 0 && line.startAfterHung !== null;
+    const clearsMargin = hangs || line.hasSpeaker || line.start >= margin * 0.6;
+    const indent = hangs || line.hasSpeaker ? null : line.start - (clearsMargin ? margin : 0);
+    return { ...line, hangs, clearsMargin, indent };
+  });
+  const snap = indentSnapper(placed.flatMap(({ indent }) => indent ?? []));
+
+  return placed.map(({ index, hasSpeaker, hangs, clearsMargin, indent }) => {
+    const text = (shownTexts[index] ?? '').trim();
+    const speaker = hasSpeaker ? (/^[^।.]*./.exec(text)?.[0] ?? null) : null;
+    const phrases = text
+      .slice(speaker?.length)
+      .trim()
+      .split(GAP)
+      .filter((phrase) => phrase !== '');
+    return {
+      index,
+      opensStanza: index > 0 && texts[index - 1]?.trim() === '',
+      speaker,
+      hung: hangs ? (phrases.shift() ?? null) : null,
+      clearsMargin,
+      indent: indent === null ? 0 : snap(indent),
+      phrases,
+    };
+  });
+}
+
+function readLine(text: string, index: number) {
+  const start = text.search(/\S/) * SPACE_WIDTH;
+  const hasSpeaker = opensWithSpeaker(text);
+  const [opening = '', words = '', gap = ''] =
+    /^ *(\S+(?: \S+){0,2})( {2,})(?=\S)/.exec(text) ?? [];
+  const width = textWidth(words);
+  // Two spaces after a comma are only a breath.
+  const isApart = gap.length > 2 || /[ঀ-৿]$/.test(words);
+  const mayHang =
+    isApart && !hasSpeaker && width <= MAX_HUNG_WIDTH && start + width <= MAX_HUNG_END;
+  return { index, start, hasSpeaker, startAfterHung: mayHang ? textWidth(opening) : null };
+}
+
+/** Where the verse proper begins when words are hung beside it, else 0. */
+function findMargin(lines: readonly ReturnType<typeof readLine>[]): number {
+  const starts = lines.flatMap(({ startAfterHung }) => startAfterHung ?? []).sort((a, b) => a - b);
+  const margin = starts[Math.floor((starts.length - 1) / 2)] ?? 0;
+  const clear = lines.filter((line) => line.startAfterHung !== null || line.start >= margin * 0.6);
+  return clear.length * 2 >= lines.length ? margin : 0;
+}
+
+function indentSnapper(indents: readonly number[]) {
+  const levels: number[] = [];
+  for (const indent of indents.map((length) => Math.max(0, length)).sort((a, b) => a - b)) {
+    if (indent - (levels.at(-1) ?? -Infinity) > INDENT_JITTER) levels.push(indent);
+  }
+  const least = levels[0] ?? 0;
+  return (indent: number) => (levels.filter((level) => level <= indent).at(-1) ?? least) - least;
+}
