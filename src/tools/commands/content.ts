@@ -1,0 +1,27 @@
+import { buildContent } from '@/src/tools/content/build';
+import { projectInputs } from '@/src/tools/content/inputs';
+import { reportLines, showProgress } from '@/src/tools/content/report';
+import { parseRequest, USAGE, type ContentRequest } from '@/src/tools/content/request';
+import { messageOf } from '@/src/tools/sources/files';
+
+function requestOrExit(): ContentRequest {
+  try {
+    return parseRequest(process.argv.slice(2));
+  } catch (error) {
+    console.error(`${messageOf(error)}\n${USAGE}`);
+    process.exit(2);
+  }
+}
+
+async function main() {
+  const request = requestOrExit();
+  const inputs = await projectInputs();
+  if (!inputs) throw new Error('It is made from the real songs, not from the sample songbook.');
+  const outcomes = await buildContent(request, inputs, showProgress);
+  console.log(reportLines(outcomes, request.outDir).join('\n'));
+}
+
+main().catch((error: unknown) => {
+  console.error(`Could not build the content. ${messageOf(error)}`);
+  process.exitCode = 1;
+});

@@ -1,0 +1,62 @@
+import { availableParallelism } from 'node:os';
+import path from 'node:path';
+
+import Tinypool from 'tinypool';
+
+import type { Catalogue } from '@/src/catalogue/catalogue';
+import { readCatalogue } from '@/src/tools/catalogue/ensure';
+import { explanationFiles, strayFiles } from '@/src/tools/explanations/files';
+import { readExplanation } from '@/src/tools/explanations/read';
+import { DataError } from '@/src/tools/sources/files';
+
+import type { ContentInputs } from './inputs';
+import { FOLDERS } from './publication';
+import type { ContentRequest } from './request';
+import type { Job, Outcome } from './worker';
+
+/** A fault in an explanation stops the build before its long part, with nothing written. */
+function checkExplanations(dir: string, catalogue: Catalogue, songIds: readonly string[]) {
+  const [stray] = strayFiles(dir, (songId) => !!catalogue.byId(songId));
+  if (stray) {
+    const advice = "name a text by its song's id, as s0024.txt, and its recordings as s0024-1.mp3";
+    throw new DataError(path.join(dir, stray), `belongs to no song; ${advice}`);
+  }
+  for (const [songId, file] of explanationFiles(dir)) {
+    if (songIds.includes(songId))
+      readExplanation(file, catalogue.byId(songId)?.stanzas.length ?? 0);
+  }
+}
+
+export async function buildContent(
+  { outDir, baseUrl, only }: ContentRequest,
+  inputs: ContentInputs,
+  onProgress: (done: number, total: number) => void,
+): Promise<Outcome[]> {
+  const catalogue = readCatalogue(inputs.catalogueFile);
+  const unknown = only?.filter((songId) => !catalogue.byId(songId)) ?? [];
+  if (unknown.length > 0) {
+    throw new Error(`No song has the id ${unknown.join(', ')}. An id looks like s0024.`);
+  }
+  const songIds = only ?? catalogue.songs.map((song) => song.id).sort();
+  checkExplanations(inputs.explanationsDir, catalogue, songIds);
+
+  const pool = new Tinypool({
+    filename: path.join(__dirname, 'workerEntry.js'),
+    minThreads: 1,
+    maxThreads: availableParallelism(),
+    idleTimeout: 60_000,
+  });
+  let done = 0;
+  async function buildSong(songId: string) {
+    const jobs = FOLDERS.map((folder): Job => ({ inputs, outDir, baseUrl, folder, songId }));
+    const outcomes = await Promise.all(jobs.map((job) => pool.run(job) as Promise<Outcome>));
+    onProgress(++done, songIds.length);
+    return outcomes;
+  }
+
+  try {
+    return (await Promise.all(songIds.map(buildSong))).flat();
+  } finally {
+    await pool.destroy();
+  }
+}

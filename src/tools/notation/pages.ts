@@ -1,0 +1,86 @@
+import type { Song } from '@/src/catalogue/song';
+
+import { centredText, moved, widthOf, type TextStyle } from './marks';
+import type { Notation } from './read';
+import { setRows, type Block, type Row } from './rows';
+import { bengaliDigits } from './type';
+
+export type Heading = Pick<Song, 'firstLine' | 'tala' | 'raga'>;
+export type Page = readonly Block[];
+
+/** The shape of A-series paper, at the width of a small phone. */
+export const PAGE = { width: 360, height: 509 } as const;
+
+const MARGIN = { side: 10, top: 14, bottom: 26 };
+const TEXT_WIDTH = PAGE.width - 2 * MARGIN.side;
+const CENTRE = PAGE.width / 2;
+const LEADING = 1.45;
+
+const TITLE: TextStyle = { face: 'serif', size: 17, tone: 'ink' };
+const SUBTITLE: TextStyle = { face: 'sans', size: 12, tone: 'quiet' };
+const FOOTER: TextStyle = { face: 'sans', size: 9, tone: 'quiet' };
+const FOOTER_BASELINE = PAGE.height - 10;
+const DOUBT_NOTE = '? চিহ্নিত ঘরে উৎসের একটি চিহ্ন পড়া যায়নি';
+
+function wrap(text: string, style: TextStyle, width: number): string[] {
+  const lines: string[] = [];
+  for (const word of text.match(/[^ ]+/g) ?? []) {
+    const longer = `${lines.at(-1)} ${word}`;
+    if (lines.length > 0 && widthOf(longer, style) <= width) lines[lines.length - 1] = longer;
+    else lines.push(word);
+  }
+  return lines;
+}
+
+function textRows(text: string, style: TextStyle): Row[] {
+  return wrap(text, style, TEXT_WIDTH).map((line) => ({
+    blocks: [{ cells: [], marks: [centredText(line, TEXT_WIDTH / 2, style.size, style)] }],
+    height: style.size * LEADING,
+    spaceBefore: 0,
+  }));
+}
+
+function headingRows({ firstLine, tala, raga }: Heading): Row[] {
+  const details = [tala && `তাল:\u00A0${tala}`, raga && `রাগ:\u00A0${raga}`].filter(Boolean);
+  return [
+    ...textRows(firstLine, TITLE),
+    ...textRows(details.join(' • '), SUBTITLE),
+    { blocks: [], height: 4, spaceBefore: 0 },
+  ];
+}
+
+function paginate(rows: readonly Row[]): Block[][] {
+  const pages: Block[][] = [];
+  let y = Infinity;
+  for (const { blocks, height, spaceBefore } of rows) {
+    y += spaceBefore;
+    if (y + height > PAGE.height - MARGIN.bottom) {
+      pages.push([]);
+      y = MARGIN.top;
+    }
+    for (const { cells, marks } of blocks) {
+      pages.at(-1)?.push({ cells, marks: moved(marks, MARGIN.side, y) });
+    }
+    y += height;
+  }
+  return pages;
+}
+
+function footer(page: Page, title: string, number: number, count: number): Block {
+  const hasDoubt = page.some(({ cells }) => cells.some((cell) => cell.doubtful));
+  const [start, ...rest] = wrap(title, FOOTER, TEXT_WIDTH * 0.4);
+  const text = [
+    `${start}${rest.length > 0 ? '…' : ''}`,
+    `${bengaliDigits(number)} / ${bengaliDigits(count)}`,
+    ...(hasDoubt ? [DOUBT_NOTE] : []),
+  ].join('  •  ');
+  return { cells: [], marks: [centredText(text, CENTRE, FOOTER_BASELINE, FOOTER)] };
+}
+
+export function typeset(heading: Heading, notation: Notation): Page[] {
+  const pages = paginate([...headingRows(heading), ...setRows(notation, TEXT_WIDTH)]);
+  return pages.map((page, index) => [
+    ...page,
+    footer(page, heading.firstLine, index + 1, pages.length),
+  ]);
+}

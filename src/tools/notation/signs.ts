@@ -1,0 +1,65 @@
+type Octave = 'lower' | 'middle' | 'upper';
+
+export type Sign =
+  | { kind: 'note'; letter: string; octave: Octave; grace: boolean }
+  /** A hyphen: the sound before it is held, or slides into the note after it. */
+  | { kind: 'hold' }
+  | { kind: 'half' }
+  | { kind: 'quarter' }
+  /** A beat of the tala, above its cell. The stressed one is the সম. */
+  | { kind: 'count'; digit: number; stressed: boolean }
+  | { kind: 'bracket'; text: string }
+  | { kind: 'divisionBar' }
+  | { kind: 'cycleBar' }
+  /** Above a cell, the double stroke that says where the refrain ends. */
+  | { kind: 'stop' }
+  | { kind: 'asterisk' }
+  | { kind: 'unread' };
+
+type Rule = readonly [pattern: RegExp, read: (match: RegExpExecArray) => Sign];
+
+const OCTAVES: Record<string, Octave> = { "'": 'upper', '.': 'lower' };
+
+const COMMON_RULES: readonly Rule[] = [
+  [
+    /^(\^?)(জ্ঞ|হ্ম|[সঋরগমপদধণন])(['.]?)/,
+    ([, caret, letter = '', octave = '']) => ({
+      kind: 'note',
+      letter,
+      octave: OCTAVES[octave] ?? 'middle',
+      grace: caret === '^',
+    }),
+  ],
+  [/^-/, () => ({ kind: 'hold' })],
+  [/^:/, () => ({ kind: 'half' })],
+  [/^[{}()[\]]/, ([text]) => ({ kind: 'bracket', text })],
+  [/^⌶/, () => ({ kind: 'cycleBar' })],
+  [/^\*/, () => ({ kind: 'asterisk' })],
+];
+
+const NOTE_RULES: readonly Rule[] = [
+  ...COMMON_RULES,
+  [/^\|/, () => ({ kind: 'divisionBar' })],
+  [/^0/, () => ({ kind: 'quarter' })],
+];
+
+const ABOVE_RULES: readonly Rule[] = [
+  ...COMMON_RULES,
+  [/^\|+/, () => ({ kind: 'stop' })],
+  [/^(\d)('?)/, ([, digit, tick]) => ({ kind: 'count', digit: Number(digit), stressed: !!tick })],
+];
+
+function readSigns(text: string, rules: readonly Rule[]): Sign[] {
+  if (!text) return [];
+  for (const [pattern, read] of rules) {
+    const match = pattern.exec(text);
+    if (match) return [read(match), ...readSigns(text.slice(match[0].length), rules)];
+  }
+  return [{ kind: 'unread' }, ...readSigns(text.slice(1), rules)];
+}
+
+export const readNoteSigns = (text: string) => readSigns(text, NOTE_RULES);
+export const readSignsAbove = (text: string) => readSigns(text, ABOVE_RULES);
+
+export const has = (signs: readonly Sign[], ...kinds: Sign['kind'][]) =>
+  signs.some((sign) => kinds.includes(sign.kind));
