@@ -27,6 +27,7 @@ songs:
   s1872: { name: 'বাদরবরখন, নীরদগরজন, বিজুলিচমকন ঘোর', reason: As the lyrics }
   s1600: { name: 'নয়ন তোমারে পায় না দেখিতে, রয়েছ নয়নে নয়নে', reason: Ended in a kirtan aside }
   s2179: { name: কালী কালী বলো রে আজ, reason: Ran on into words that tagoreweb lacks }
+  s1465: { name: "পাখি বলে, 'চাঁপা, আমারে কও'", reason: The quotation was left open }
 
 doubledSpaces:
   reason: These files double about every second space, where the book has no gap

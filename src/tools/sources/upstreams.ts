@@ -8,7 +8,7 @@ import { DATA_DIR } from '@/src/tools/paths';
 
 import { validate } from './files';
 
-const Upstream = v.object({
+const UpstreamSchema = v.object({
   repository: v.string(),
   commit: v.pipe(v.string(), v.hexadecimal()),
   /** The one file to fetch. Without it, the whole repository comes as an archive. */
@@ -16,14 +16,18 @@ const Upstream = v.object({
   /** By file name, or by `folder/*.ending`. */
   sha256: v.record(v.string(), v.pipe(v.string(), v.hash(['sha256']))),
 });
-export type Upstream = v.InferOutput<typeof Upstream>;
+export type Upstream = v.InferOutput<typeof UpstreamSchema>;
 
 /** By the folder that each fills. */
 export type Upstreams = Record<string, Upstream>;
 
 export function readUpstreams(): Upstreams {
   const file = path.join(DATA_DIR, 'checksums.json');
-  return validate(v.record(v.string(), Upstream), JSON.parse(readFileSync(file, 'utf8')), file);
+  return validate(
+    v.record(v.string(), UpstreamSchema),
+    JSON.parse(readFileSync(file, 'utf8')),
+    file,
+  );
 }
 
 export const sha256 = (content: string | Buffer) =>
