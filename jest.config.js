@@ -13,7 +13,8 @@ function phoneProject(platform) {
       preset.transformIgnorePatterns[0].replace('(?!(', '(?!(@shopify/flash-list|@gorhom|'),
       ...preset.transformIgnorePatterns.slice(1),
     ],
-    moduleNameMapper,
+    // The sample songbook is built with Node's yaml; a phone would be given the browser's.
+    moduleNameMapper: { ...moduleNameMapper, '^yaml$': require.resolve('yaml') },
   };
 }
 

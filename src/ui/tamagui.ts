@@ -17,7 +17,8 @@ export const tamaguiConfig = createTamagui({
     zIndex: { true: 0 },
   }),
   themes: { light: themeOf(PALETTES.light), dark: themeOf(PALETTES.dark) },
-  shorthands: {},
+  // Tamagui's prop types collapse unless there is at least one shorthand.
+  shorthands: { bg: 'backgroundColor' } as const,
   media: {},
   settings: { defaultPosition: 'relative' },
 });
