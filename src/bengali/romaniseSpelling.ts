@@ -70,6 +70,8 @@ export function spell(syllables: readonly Syllable[], voicing: Voicing): string 
   return syllables
     .map(({ consonants, vowel, marks }, index) => {
       const isWa = consonants === YA && syllables[index - 1]?.vowel === 'ও';
+      // ধোওয়া is dhowa: a second o would be read as in "moon".
+      if (vowel === 'ও' && syllables[index - 1]?.vowel === 'ো') return '';
       const unwritten = vowel === '' && voicing[index] ? spellUnwritten(syllables, index) : '';
       return (
         (isWa ? 'w' : spellConsonants(consonants, index === 0)) +

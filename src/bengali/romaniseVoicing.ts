@@ -13,7 +13,7 @@ const stemWith = (stem: string, endings: string) =>
 const OPEN_ENDING = new RegExp(
   `${anyOf(`
     ্[ক-হ] [ংঃৃ][ক-হ] হ ঢ\u09bc [িীে]য\u09bc ..[ীূ]ত ..ত[রম] ..সম ..ঘন ..নব ..[গহনরমশষ]ত
-    ্\u200c[লবত] [িেঁ]ছ [িই][লবত] .াব ও[লবত] .য\u09bc[লবত]`)}$`,
+    ্\u200c[লবত] [ািেঁই]ছ [িই][লবত] .াব ও[লবত] .য\u09bc[লবত]`)}$`,
 );
 
 const VERB = stemWith(
@@ -21,8 +21,14 @@ const VERB = stemWith(
   'ব বে বি বেন বার ল লে লি লেম লাম লেন লুম ত তে তেম তেছে তেছি ছ ছে ছি ছিস ছিল ছিলে ছিলেম',
 );
 
+/** Only a verb ends so, whether or not its root is known. */
+const SURE_VERB_ENDING = /^(?:ব[েি]|ছ.|লেম|লাম|তে[মছ])/;
+
+/** What can only be a suffix, whatever it follows: prodipkhani, kiseri. */
+const SUFFIX = /^(..+?)(?:খান[াি]|গুল[িো]|টুকু|(?<=[া-ৌ]র)ই$)(?:র|রে|তে|ই)?$/;
+
 const INFLECTIONS = [
-  stemWith('.+?', 'কে দের টা টি টাকে টির টিরে টারে টুকু খানা খানি খানির গুলি গুলো গুলির'),
+  stemWith('.+?', 'কে দের টা টি টাকে টির টিরে টারে'),
   stemWith('.+?[া-ৌ]', 'র রে রি রো রা তে য\u09bc ই ও'),
   // These take the place of the stem's last vowel.
   stemWith('.+?', 'ে ের েরে েরি েরো েতে েরা ি ো ী'),
@@ -46,10 +52,19 @@ function byRule(word: string): Voicing {
   );
 }
 
+function withStem(stem: Voicing, word: string): Voicing {
+  return byRule(word).map((sounds, index) => stem[index] ?? sounds);
+}
+
+function asSuffixed(word: string, known: KnownVoicing): Voicing | undefined {
+  const stem = SUFFIX.exec(word)?.[1];
+  return stem === undefined ? undefined : withStem(voicingOf(stem, known), word);
+}
+
 function asInflected(word: string, known: KnownVoicing): Voicing | undefined {
   for (const inflection of INFLECTIONS) {
     const stem = known(inflection.exec(word)?.[1] ?? '');
-    if (stem && stem.length > 1) return byRule(word).map((sounds, index) => stem[index] ?? sounds);
+    if (stem && stem.length > 1) return withStem(stem, word);
   }
   return undefined;
 }
@@ -63,7 +78,8 @@ function asVerb(word: string, known: KnownVoicing): Voicing | undefined {
   const { length } = syllablesOf(root);
   const shortRootForms = length === 2 ? ['তে', 'ে', 'া', 'ি'] : [];
   const forms = /[াোই]$/.test(root) ? ['তে', 'নো', 'বে'] : shortRootForms;
-  const relative = forms.map((form) => known(root + form)).find(Boolean);
+  const isSure = length === 2 && SURE_VERB_ENDING.test(ending);
+  const relative = isSure ? byRule(root) : forms.map((form) => known(root + form)).find(Boolean);
   return (
     relative && [
       ...withLast(relative.slice(0, length), false),
@@ -101,6 +117,7 @@ function asCompound(word: string, known: KnownVoicing): Voicing | undefined {
 export function voicingOf(word: string, known: KnownVoicing): Voicing {
   return (
     known(word) ??
+    asSuffixed(word, known) ??
     asInflected(word, known) ??
     asVerb(word, known) ??
     asCompound(word, known) ??

@@ -3,21 +3,21 @@ import { normalise, stripJoiners } from '@/src/bengali/normalise';
 
 import type { Song } from './song';
 
-/** What stands between the names of a field that can list several. */
+/** What stands between the names of a field: "/" for alternatives, "-" for a blend or a change. */
 const SEPARATORS: Partial<Record<DetailKey, RegExp>> = {
   notationAuthor: /;/,
-  tala: /[-/()]|(?:^|\s|\()বা\s/,
-  raga: /[-/]|[\s(]বা\s|\sও\s|\([^)]*\)|\)/,
+  raga: /[-/]/,
+  // তালফেরতা, "changing tala", lists its talas in brackets.
+  tala: /[-/()]/,
 };
 
-/** "Mixed": মিশ্র কাফি is কাফি with notes from outside it. */
-const MIXED = /^মিশ্র | মিশ্র$/;
+const REMARK = / ?\(.*\)$/;
+const MIXED = /^মিশ্র /;
 
 function namesIn(value: string, key: DetailKey): string[] {
   const separator = SEPARATORS[key];
-  if (!separator) return [value];
-  const names = value.split(separator).map((name) => name.trim());
-  return [...new Set(names)].filter((name) => name !== '');
+  const names = separator ? value.split(separator) : [value];
+  return [...new Set(names.map((name) => name.trim()))].filter((name) => name !== '');
 }
 
 /** Each name in a song's field, as `narrow` takes it. Empty when the value is missing. */
@@ -26,8 +26,11 @@ export function valuesOf(song: Song, key: DetailKey): string[] {
   return value === null ? [] : namesIn(String(value), key);
 }
 
-function comparableNames(value: string, key: DetailKey): string[] {
-  return namesIn(stripJoiners(normalise(value)).replace(/\s+/g, ' ').trim(), key);
+/** A name and the broader ones that it falls under: মিশ্র কাফি is কাফি, and a house is in its town. */
+function withBroaderNames(name: string, key: DetailKey): string[] {
+  const bare = name.replace(REMARK, '');
+  if (key === 'raga') return [name, bare, bare.replace(MIXED, '')];
+  return key === 'place' ? [name, bare, ...bare.split(', ')] : [name];
 }
 
 /** The songs that list every name in `value`, alone or beside others, in first-line order. */
@@ -35,19 +38,17 @@ export function narrow(
   catalogue: { readonly songs: readonly Song[] },
   { key, value }: { key: DetailKey; value: string },
 ): readonly Song[] {
-  const wanted = comparableNames(value, key);
+  // The value may have been typed into an address bar. The catalogue's own are already clean.
+  const wanted = namesIn(stripJoiners(normalise(value)).replace(/\s+/g, ' '), key);
   if (wanted.length === 0) return [];
 
-  const verdicts = new Map<Song[DetailKey], boolean>([[null, false]]);
+  const verdicts = new Map<Song[DetailKey], boolean>();
   return catalogue.songs.filter((song) => {
-    const field = song[key];
-    let verdict = verdicts.get(field);
+    let verdict = verdicts.get(song[key]);
     if (verdict === undefined) {
-      const listed = comparableNames(String(field), key);
-      verdict = wanted.every((name) =>
-        listed.some((other) => other === name || other.replace(MIXED, '') === name),
-      );
-      verdicts.set(field, verdict);
+      const listed = valuesOf(song, key).flatMap((name) => withBroaderNames(name, key));
+      verdict = wanted.every((name) => listed.includes(name));
+      verdicts.set(song[key], verdict);
     }
     return verdict;
   });

@@ -22,6 +22,7 @@ interface SongText {
 }
 
 const LETTER = '[\\u0981-\\u09df\\u200c\\u200d]';
+const UNSPACED_COMMA = /,(?=[অ-হ])/g;
 
 /** Never matches part of a word. A space stands for any run of spaces. */
 function patternOf(words: string): RegExp {
@@ -39,7 +40,11 @@ export function loadLyricCorrections(
   file = CORRECTIONS_FILE,
 ): (songId: string, text: string) => string {
   const corrections = readYaml(file, Corrections);
-  return (songId, text) => corrections.filter(({ song }) => song === songId).reduce(apply, text);
+  return (songId, text) =>
+    corrections
+      .filter(({ song }) => song === songId)
+      .reduce(apply, text)
+      .replace(UNSPACED_COMMA, ', ');
 }
 
 /** Throws if any correction changes nothing in the uncorrected songs. */

@@ -1,3 +1,4 @@
+import { readDetailCorrections } from '@/src/tools/catalogue/corrections';
 import { pairWith } from '@/src/tools/catalogue/pairing';
 import { readGitabitan } from '@/src/tools/sources/gitabitan';
 import { readTagoreweb } from '@/src/tools/sources/tagoreweb';
@@ -27,10 +28,11 @@ function countSongsByWord(texts: readonly string[]): Map<string, number> {
 export function proofread(sourcesDir: string): Findings {
   const uncorrected = readGitabitan(sourcesDir);
   assertCorrectionsApply(uncorrected);
+  const renamed = readDetailCorrections().songs;
   const correct = loadLyricCorrections();
   const songs = uncorrected.map(({ id, name, text }) => ({
     id,
-    name: correct(id, name),
+    name: correct(id, renamed[id]?.name ?? name),
     text: correct(id, text),
   }));
 

@@ -1,0 +1,107 @@
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+import { describeRealSongs, realCatalogue, sourcesDir } from '@/__tests__/support/realSongs';
+import { assertCorrectionsApply, loadLyricCorrections } from '@/src/tools/lyrics/corrections';
+import { faultsIn } from '@/src/tools/lyrics/faults';
+import { twinsIn } from '@/src/tools/lyrics/twins';
+import { readGitabitan } from '@/src/tools/sources/gitabitan';
+
+describe('faults', () => {
+  test.each([
+    ['cাঁদ', 'foreign character'],
+    ['তারা।ো', 'vowel sign without a consonant'],
+    ['মন্দে্র', 'hasanta without a consonant'],
+    ['ক্আ', 'hasanta before a vowel'],
+    ['ক\u09bcল', 'dot under the wrong letter'],
+    ['ঃ', 'mark without a syllable'],
+    ['ণদী', 'letter that opens no word'],
+    ['চিত্ত্ত', 'letter three times in a conjunct'],
+    ['ওই)', 'unmatched bracket'],
+    ['(ওই', 'unmatched bracket'],
+  ])('%s has a %s', (word, kind) => {
+    expect(faultsIn(`আলো ${word} ছায়া`)).toContainEqual({ word, kind });
+  });
+
+  test('sound text has none', () => {
+    const text = '(ওগো\nনদী) অ্যাঁ, র\u200d্যাপার— ‘দুঃখ’ থাক্\u200c, ব’লে ঊর্ধ্বে গাঢ় রং?।';
+    expect(faultsIn(text.normalize())).toEqual([]);
+  });
+});
+
+describe('twins', () => {
+  const always = () => true;
+
+  test('are found where the witness runs two lines together', () => {
+    expect(twinsIn('ভোরের বাতস\nনদীর ধারে', 'ভোরের বাতাসনদীর ধারে', always)).toEqual([
+      { word: 'বাতস', twin: 'বাতাস' },
+    ]);
+  });
+
+  test('are not other words, house style, or words above suspicion', () => {
+    expect(twinsIn('ভোরের বাতাস', 'ভোরের কুসুম', always)).toEqual([]);
+    expect(twinsIn('থাক্\u200c ব’লে', 'থাক বলে', always)).toEqual([]);
+    expect(twinsIn('ভোরের বাতস', 'ভোরের বাতাস', () => false)).toEqual([]);
+  });
+});
+
+describe('corrections', () => {
+  const folder = mkdtempSync(path.join(tmpdir(), 'corrections-'));
+  afterAll(() => rmSync(folder, { recursive: true }));
+
+  function fileOf(wrong, right, song = 's0001') {
+    const file = path.join(folder, 'lyrics.yaml');
+    writeFileSync(file, `\uFEFF- ${JSON.stringify({ song, wrong, right, reason: 'a slip' })}\r\n`);
+    return file;
+  }
+
+  test('change whole words, in their own song only', () => {
+    const correct = loadLyricCorrections(fileOf('অমি', 'আমি'));
+    expect(correct('s0001', 'অমি অমিত, অমি।')).toBe('আমি অমিত, আমি।');
+    expect(correct('s0002', 'অমি')).toBe('অমি');
+  });
+
+  test('are text and not patterns, in either encoding', () => {
+    const correct = loadLyricCorrections(fileOf('হা\u09df .)', '$& হায়'));
+    expect(correct('s0001', 'হায়   .) হায় ক)'.normalize())).toBe('$& হায় হায় ক)'.normalize());
+  });
+
+  test('put back the space after a comma', () => {
+    expect(loadLyricCorrections(fileOf('ক', 'খ'))('s0002', 'আলো,ছায়া')).toBe('আলো, ছায়া');
+  });
+
+  test('that no longer apply are an error', () => {
+    const file = fileOf('অমি', 'আমি');
+    const check = (text) => () => assertCorrectionsApply([{ id: 's0001', name: '', text }], file);
+    expect(check('অমি')).not.toThrow();
+    expect(check('আমি')).toThrow(/lyrics\.yaml.*s0001 "অমি"/);
+  });
+
+  test('with a bad song id name their file', () => {
+    expect(() => loadLyricCorrections(fileOf('ক', 'খ', '1'))).toThrow(/lyrics\.yaml.*s0140/);
+  });
+});
+
+describeRealSongs('the real songs', () => {
+  test('hold no impossible sequence or unmatched bracket', () => {
+    const faults = realCatalogue().songs.flatMap(({ id, firstLine, lyrics }) =>
+      [firstLine, lyrics].flatMap(faultsIn).map((fault) => ({ id, ...fault })),
+    );
+    expect(faults).toEqual([]);
+  });
+
+  test('need every correction', () => {
+    expect(() => assertCorrectionsApply(readGitabitan(sourcesDir()))).not.toThrow();
+  });
+
+  test.each([
+    ['s0140', 'উজ্জ্বল'],
+    ['s0231', 'ঊর্ধ্ব'],
+    ['s0232', 'আঘাত'],
+    ['s0246', '(ওই)'],
+    ['s1758', 'চাঁদের'],
+  ])('%s has %s', (id, word) => {
+    expect(realCatalogue().byId(id).lyrics).toContain(word);
+  });
+});
