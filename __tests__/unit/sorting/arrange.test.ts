@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { describeRealSongs, realCatalogue } from '@/__tests__/support/realSongs';
 import { SORT_DIRECTIONS, SORT_KEYS } from '@/constants/sortKeys';

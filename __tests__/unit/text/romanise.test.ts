@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { describeRealSongs, realCatalogue, sourcesDir } from '@/__tests__/support/realSongs';
 import { voicingFrom } from '@/src/tools/lyrics/lexicon';
