@@ -10,6 +10,7 @@ import type { SongGroup } from '@/src/catalogue/arrange';
 import type { Song } from '@/src/catalogue/song';
 
 import { GroupHeader, groupLabel } from './GroupHeader';
+import { scrollRowToTop } from './scrollRowToTop';
 
 type Item = Song | SongGroup;
 
@@ -49,7 +50,7 @@ export function SongList({ ref, list, bottomInset, onOpen }: SongListProps) {
     flashList.current?.scrollToOffset({ offset: 0, animated: false });
   }, [items]);
   useImperativeHandle(ref, () => ({
-    jumpTo: (group) => void flashList.current?.scrollToIndex({ index: items.indexOf(group) }),
+    jumpTo: (group) => scrollRowToTop(flashList, items.indexOf(group)),
   }));
 
   function renderItem({ item }: { item: Item }) {

@@ -38,6 +38,8 @@ export function Sheet({ title, onClose, children }: SheetProps) {
       onRequestClose={onClose}
     >
       <GestureHandlerRootView style={styles.fill} onAccessibilityEscape={onClose}>
+        {/* Takes a browser's first focus, which would otherwise scroll to the sheet as it slides in. */}
+        <View tabIndex={-1} />
         <BottomSheet
           // Left accessible, the whole sheet would be one item to a screen reader.
           accessible={false}

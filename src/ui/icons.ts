@@ -1,4 +1,9 @@
 // One path per icon: the package's own index adds 1.7 MB to each bundle.
+export { AArrowDown } from '@tamagui/lucide-icons/icons/AArrowDown';
+export { AArrowUp } from '@tamagui/lucide-icons/icons/AArrowUp';
+export { ArrowDownAZ } from '@tamagui/lucide-icons/icons/ArrowDownAZ';
+export { ArrowDownUp } from '@tamagui/lucide-icons/icons/ArrowDownUp';
+export { ArrowDownZA } from '@tamagui/lucide-icons/icons/ArrowDownZA';
 export { ArrowLeft } from '@tamagui/lucide-icons/icons/ArrowLeft';
 export { BookOpen } from '@tamagui/lucide-icons/icons/BookOpen';
 export { Check } from '@tamagui/lucide-icons/icons/Check';

@@ -11,16 +11,13 @@ const themeOf = (palette: Palette) => ({
 
 export const tamaguiConfig = createTamagui({
   tokens: createTokens({
+    color: {},
     space: { true: GUTTER },
     size: { true: TOUCH_TARGET },
     radius: { true: CORNER },
     zIndex: { true: 0 },
   }),
   themes: { light: themeOf(PALETTES.light), dark: themeOf(PALETTES.dark) },
-  // Tamagui's prop types collapse unless there is at least one shorthand.
-  shorthands: { bg: 'backgroundColor' } as const,
-  media: {},
-  settings: { defaultPosition: 'relative' },
 });
 
 type Config = typeof tamaguiConfig;

@@ -18,7 +18,8 @@ export interface ShapedLine {
 
 const GAP = / {2,}/;
 const MAX_HUNG_WIDTH = 3.4;
-const MAX_HUNG_END = 4.4;
+/** Hung words are often ranged right, so they may start a little way in. */
+const MAX_HUNG_START = 1.4;
 /** The typists aligned by eye, so indents this close together are one indent. */
 const INDENT_JITTER = 0.8;
 
@@ -26,13 +27,18 @@ const INDENT_JITTER = 0.8;
 export function shapeVerse(lyrics: string, transliteration: string | null = null): ShapedLine[] {
   const texts = lyrics.split('\n');
   const shownTexts = transliteration?.split('\n') ?? texts;
-  const lines = texts.flatMap((text, index) => (text.trim() === '' ? [] : [readLine(text, index)]));
+  // Speakers stand further left than any verse, and are set on rows of their own.
+  const verseTexts = texts.filter((text) => text.trim() !== '' && !opensWithSpeaker(text));
+  const edge = Math.min(...verseTexts.map((text) => text.search(/\S/)));
+  const lines = texts.flatMap((text, index) =>
+    text.trim() === '' ? [] : [readLine(opensWithSpeaker(text) ? text : text.slice(edge), index)],
+  );
   const margin = findMargin(lines);
 
   const placed = lines.map((line) => {
     const hangs = margin > 0 && line.startAfterHung !== null;
     const clearsMargin = hangs || line.hasSpeaker || line.start >= margin * 0.6;
-    const indent = hangs || line.hasSpeaker ? null : line.start - (clearsMargin ? margin : 0);
+    const indent = hangs || line.hasSpeaker || !clearsMargin ? null : line.start - margin;
     return { ...line, hangs, clearsMargin, indent };
   });
   const snap = indentSnapper(placed.flatMap(({ indent }) => indent ?? []));
@@ -65,8 +71,7 @@ function readLine(text: string, index: number) {
   const width = textWidth(words);
   // Two spaces after a comma are only a breath.
   const isApart = gap.length > 2 || /[ঀ-৿]$/.test(words);
-  const mayHang =
-    isApart && !hasSpeaker && width <= MAX_HUNG_WIDTH && start + width <= MAX_HUNG_END;
+  const mayHang = isApart && !hasSpeaker && width <= MAX_HUNG_WIDTH && start <= MAX_HUNG_START;
   return { index, start, hasSpeaker, startAfterHung: mayHang ? textWidth(opening) : null };
 }
 
@@ -79,10 +84,9 @@ function findMargin(lines: readonly ReturnType<typeof readLine>[]): number {
 }
 
 function indentSnapper(indents: readonly number[]) {
-  const levels: number[] = [];
-  for (const indent of indents.map((length) => Math.max(0, length)).sort((a, b) => a - b)) {
-    if (indent - (levels.at(-1) ?? -Infinity) > INDENT_JITTER) levels.push(indent);
+  const levels = [0];
+  for (const indent of [...indents].sort((a, b) => a - b)) {
+    if (indent - (levels.at(-1) ?? 0) > INDENT_JITTER) levels.push(indent);
   }
-  const least = levels[0] ?? 0;
-  return (indent: number) => (levels.filter((level) => level <= indent).at(-1) ?? least) - least;
+  return (indent: number) => levels.filter((level) => level <= indent).at(-1) ?? 0;
 }

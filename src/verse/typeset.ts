@@ -23,7 +23,7 @@ export const SPEAKER_SIZE = 0.75;
 
 const LINE_SPACE = 0.1;
 /** Where any line turns, lines stand further apart than the rows of one line. */
-const TURNED_LINE_SPACE = 0.42;
+const TURNED_LINE_SPACE = 0.5;
 const STANZA_SPACE = 1.15;
 const MARGIN_GAP = 0.65;
 const MAX_MARGIN_SHARE = 0.26;
@@ -55,7 +55,9 @@ export function typeset(shaped: readonly ShapedLine[], width: number): SetVerse 
   const turned = lines.map((line) => {
     const spare = spareOf(line, gap);
     // A line gives up its indent sooner than turn, and keeps little of it when it turns anyway.
-    const indent = Math.min(line.indent * scale, spare >= 0 ? spare : room * 0.05);
+    const wanted = line.indent * scale;
+    const indent =
+      wanted <= spare ? wanted : Math.floor(Math.min(wanted, spare >= 0 ? spare : room / 12));
     const left = startOf(line) + indent;
     const rows = turnLine(line.phrases.join(gap), room - left + 1e-6, room - left - textWidth(hang))
       .filter((row) => row !== '')
