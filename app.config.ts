@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { withInfoPlist } from 'expo/config-plugins';
 
 const IDENTIFIER = 'org.rabindrasangeet.lyrics';
 const PAPER = '#FAF5EA';
@@ -62,4 +63,11 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+/** The development client looks for its server on the local network. No other build may ask to. */
+export default withInfoPlist(config, (mod) => {
+  if (process.env.EAS_BUILD_PROFILE !== 'development') {
+    delete mod.modResults.NSBonjourServices;
+    delete mod.modResults.NSLocalNetworkUsageDescription;
+  }
+  return mod;
+});

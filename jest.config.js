@@ -26,6 +26,7 @@ module.exports = {
       testEnvironment: 'node',
       testMatch: ['<rootDir>/__tests__/unit/**/*.test.ts'],
       transform: { '\\.m?[jt]sx?$': '<rootDir>/__tests__/support/nodeTransform.js' },
+      transformIgnorePatterns: ['/node_modules/(?!fontkit/|unicode-|brotli/|dfa/|restructure/)'],
       moduleNameMapper,
     },
     phoneProject('ios'),

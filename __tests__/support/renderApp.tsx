@@ -22,3 +22,9 @@ export async function press(role, name) {
   fireEvent.press(screen.getByRole(role, { name }));
   await settle();
 }
+
+/** Closes the app and starts it again, with only what it stored. */
+export async function relaunchApp(initialUrl) {
+  screen.unmount();
+  return renderApp(initialUrl);
+}

@@ -34,7 +34,7 @@
       #root {
         display: flex;
       }
-      :focus-visible {
+      :focus-visible:not(input) {
         outline: 2px solid var(--accent);
         outline-offset: -2px;
       }

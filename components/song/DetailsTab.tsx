@@ -4,11 +4,10 @@ import { XStack, YStack } from 'tamagui';
 
 import { DETAIL_KEYS, SORT_KEY_LABELS, type DetailKey } from '@/constants/sortKeys';
 import { WORDING } from '@/constants/wording';
-import { formatValue } from '@/src/catalogue/describe';
-import { valuesOf } from '@/src/catalogue/narrow';
+import { formatValue, piecesOf } from '@/src/catalogue/describe';
 import type { Song } from '@/src/catalogue/song';
 import { languageOf } from '@/src/ui/language';
-import { CORNER, GUTTER } from '@/src/ui/metrics';
+import { GUTTER } from '@/src/ui/metrics';
 import { Pressable } from '@/src/ui/Pressable';
 import { Text } from '@/src/ui/Text';
 
@@ -24,17 +23,20 @@ export function DetailsTab({ song }: { song: Song }) {
         </Text>
       </YStack>
       {DETAIL_KEYS.map((key) => (
-        <Detail key={key} detail={key} values={valuesOf(song, key)} />
+        <Detail key={key} song={song} detail={key} />
       ))}
     </ScrollView>
   );
 }
 
-function Detail({ detail, values }: { detail: DetailKey; values: readonly string[] }) {
+function Detail({ song, detail }: { song: Song; detail: DetailKey }) {
   const label = SORT_KEY_LABELS[detail];
+  const listSongs = (value: string) =>
+    router.navigate({ pathname: '/browse', params: { by: detail, value } });
   return (
     <XStack
       testID={`detail-${detail}`}
+      gap={12}
       borderTopWidth={StyleSheet.hairlineWidth}
       borderColor="$rule"
     >
@@ -42,28 +44,25 @@ function Detail({ detail, values }: { detail: DetailKey; values: readonly string
         {label}
       </Text>
       <XStack flex={1} flexWrap="wrap" alignItems="center">
-        {values.length === 0 && (
-          <Text tone="quiet" style={styles.missing}>
-            {WORDING.missingValue}
-          </Text>
-        )}
-        {values.map((value) => {
-          const shown = formatValue(detail, value);
-          return (
+        {song[detail] === null && <Text tone="quiet">{WORDING.missingValue}</Text>}
+        {piecesOf(song, detail).map(({ text, isName }, at) =>
+          isName ? (
             <Pressable
-              key={value}
+              key={at}
               accessibilityHint={`Lists the songs with this ${label.toLowerCase()}`}
-              onPress={() =>
-                router.navigate({ pathname: '/browse', params: { by: detail, value } })
-              }
-              style={styles.value}
+              onPress={() => listSongs(text)}
+              style={styles.name}
             >
-              <Text tone="accent" lang={languageOf(shown)}>
-                {shown}
+              <Text tone="accent" lang={languageOf(formatValue(detail, text))}>
+                {formatValue(detail, text)}
               </Text>
             </Pressable>
-          );
-        })}
+          ) : (
+            <Text key={at} tone="quiet" lang="bn">
+              {text}
+            </Text>
+          ),
+        )}
       </XStack>
     </XStack>
   );
@@ -71,7 +70,6 @@ function Detail({ detail, values }: { detail: DetailKey; values: readonly string
 
 const styles = StyleSheet.create({
   page: { padding: GUTTER },
-  label: { width: '38%', paddingVertical: 11 },
-  value: { maxWidth: '100%', justifyContent: 'center', paddingHorizontal: 8, borderRadius: CORNER },
-  missing: { paddingHorizontal: 8 },
+  label: { width: '36%', paddingVertical: 11 },
+  name: { maxWidth: '100%', justifyContent: 'center' },
 });

@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import { StyleSheet, TextInput } from 'react-native';
+import { Platform, StyleSheet, TextInput } from 'react-native';
 import { XStack } from 'tamagui';
 
 import { MAX_QUERY_LENGTH } from '@/constants/limits';
@@ -41,13 +41,7 @@ export function SearchField({ onType, onFocus, onCancel }: SearchFieldProps) {
   }
 
   return (
-    <XStack
-      role="search"
-      alignItems="center"
-      gap={4}
-      paddingHorizontal={GUTTER - 4}
-      paddingTop={10}
-    >
+    <XStack alignItems="center" gap={4} paddingHorizontal={GUTTER - 4} paddingTop={10}>
       <XStack
         flex={1}
         alignItems="center"
@@ -66,7 +60,8 @@ export function SearchField({ onType, onFocus, onCancel }: SearchFieldProps) {
           placeholderTextColor={palette.quiet}
           selectionColor={palette.accent}
           autoCapitalize="none"
-          autoComplete="off"
+          // Correction mangles romanised Bengali, but Android's phonetic keyboards need suggestions.
+          autoCorrect={Platform.OS === 'android' ? undefined : false}
           spellCheck={false}
           enterKeyHint="search"
           maxLength={MAX_QUERY_LENGTH}

@@ -1,6 +1,7 @@
 import type { DetailKey, SortKey } from '@/constants/sortKeys';
 import { WORDING } from '@/constants/wording';
 
+import { valuesOf } from './narrow';
 import type { Song } from './song';
 
 const BENGALI_DIGITS = '০১২৩৪৫৬৭৮৯';
@@ -24,6 +25,21 @@ export function describe(song: Song, keys: readonly DetailKey[]): string {
   return keys
     .flatMap((key) => (song[key] === null ? [] : formatValueAlone(key, song[key])))
     .join(' · ');
+}
+
+/** A detail in full, cut into the names that a list can be narrowed to and what stands between them. */
+export function piecesOf(song: Song, key: DetailKey): { text: string; isName: boolean }[] {
+  let rest = String(song[key] ?? '');
+  const pieces = valuesOf(song, key).flatMap((name) => {
+    const at = rest.indexOf(name);
+    const before = rest.slice(0, at);
+    rest = rest.slice(at + name.length);
+    return [
+      { text: before, isName: false },
+      { text: name, isName: true },
+    ];
+  });
+  return [...pieces, { text: rest, isName: false }].filter(({ text }) => text !== '');
 }
 
 export const countSongs = (count: number) =>

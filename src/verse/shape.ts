@@ -20,6 +20,8 @@ const GAP = / {2,}/;
 const MAX_HUNG_WIDTH = 3.4;
 /** Hung words are often ranged right, so they may start a little way in. */
 const MAX_HUNG_START = 1.4;
+/** A line that starts this share of the way across the margin belongs beyond it. */
+const CLEAR_OF_MARGIN = 0.45;
 /** The typists aligned by eye, so indents this close together are one indent. */
 const INDENT_JITTER = 0.8;
 
@@ -37,7 +39,7 @@ export function shapeVerse(lyrics: string, transliteration: string | null = null
 
   const placed = lines.map((line) => {
     const hangs = margin > 0 && line.startAfterHung !== null;
-    const clearsMargin = hangs || line.hasSpeaker || line.start >= margin * 0.6;
+    const clearsMargin = hangs || line.hasSpeaker || line.start >= margin * CLEAR_OF_MARGIN;
     const indent = hangs || line.hasSpeaker || !clearsMargin ? null : line.start - margin;
     return { ...line, hangs, clearsMargin, indent };
   });
@@ -79,7 +81,9 @@ function readLine(text: string, index: number) {
 function findMargin(lines: readonly ReturnType<typeof readLine>[]): number {
   const starts = lines.flatMap(({ startAfterHung }) => startAfterHung ?? []).sort((a, b) => a - b);
   const margin = starts[Math.floor((starts.length - 1) / 2)] ?? 0;
-  const clear = lines.filter((line) => line.startAfterHung !== null || line.start >= margin * 0.6);
+  const clear = lines.filter(
+    (line) => line.startAfterHung !== null || line.start >= margin * CLEAR_OF_MARGIN,
+  );
   return clear.length * 2 >= lines.length ? margin : 0;
 }
 

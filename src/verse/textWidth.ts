@@ -23,6 +23,10 @@ const HASANTA = '্';
 const JOINED_WIDTHS: Record<string, number> = { র: 4, য: 28, ব: 10, ত: 10, ন: 10, ল: 10 };
 const OTHER_JOINED_WIDTH = 30;
 
+/** These fuse into shapes wider than their parts. */
+const LIGATURES = new Set(['গু', 'রু', 'রূ', 'শু']);
+const LIGATURE_WIDTH = 14;
+
 const WIDTHS = new Map(
   Object.entries(CHARACTERS_BY_WIDTH).flatMap(([width, characters]) =>
     [...characters].map((character) => [character, Number(width)] as const),
@@ -40,6 +44,7 @@ export function textWidth(text: string): number {
     const isReph =
       character === 'র' && text[at + 1] === HASANTA && /[ক-হ]/.test(text.charAt(at + 2));
     if (isReph) continue;
+    if (LIGATURES.has(text.slice(at, at + 2))) width += LIGATURE_WIDTH;
     const isJoined = text[at - 1] === HASANTA && text[at - 2] !== 'র' && /[ক-হ]/.test(character);
     width += isJoined
       ? (JOINED_WIDTHS[character] ?? OTHER_JOINED_WIDTH)

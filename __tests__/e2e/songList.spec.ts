@@ -1,0 +1,197 @@
+import { expect, test } from '@playwright/test';
+
+import { readCatalogue } from '@/src/tools/catalogue/ensure';
+
+import { button, openSong, row, screen, searchField, tab } from './support/app';
+import { touch } from './support/touch';
+
+const songOf = (id) => readCatalogue().byId(id);
+const count = (page) => screen(page).getByRole('status').first();
+const scroller = (page) => screen(page).getByTestId('song-list');
+
+/** The ids of the rows that a person can see, from the top. */
+const visibleIds = (page) =>
+  scroller(page).evaluate((list) => {
+    const frame = list.getBoundingClientRect();
+    return [...list.querySelectorAll('[data-testid^="song-s"]')]
+      .map((element) => ({
+        id: element.dataset.testid.slice(5),
+        box: element.getBoundingClientRect(),
+      }))
+      .filter(({ box }) => box.bottom > frame.top + 35 && box.top < frame.bottom)
+      .sort((a, b) => a.box.top - b.box.top)
+      .map(({ id }) => id);
+  });
+const expectFirstRow = (page, id) => expect.poll(async () => (await visibleIds(page))[0]).toBe(id);
+
+async function sortBy(page, key, direction = 'Ascending') {
+  await page.getByRole('button', { name: /^Sort/ }).tap();
+  await page.getByRole('radio', { name: direction }).tap();
+  await page.getByRole('radio', { name: key, exact: true }).tap();
+}
+
+async function jumpTo(page, group) {
+  await button(page, 'Jump').tap();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: new RegExp(`^${group},`) })
+    .tap();
+}
+
+async function readToTheEnd(page, id) {
+  await row(page, id).tap();
+  const lines = songOf(id).lyrics.split('\n');
+  const lastLine = page.getByTestId(`line-${lines.length - 1}`);
+  await lastLine.scrollIntoViewIfNeeded();
+  await expect(lastLine).toBeInViewport();
+  await expect(lastLine).toHaveText(lines.at(-1));
+}
+
+test.beforeEach(({ page }) => page.goto('/'));
+
+test('2. Bengali search', async ({ page }) => {
+  await expect(count(page)).toHaveText('2,276 songs');
+  // The page's clock is held, so that this counts the app's own waiting and not the machine's load.
+  await page.clock.install();
+  await page.clock.pauseAt(Date.now() + 60_000);
+  await searchField(page).fill('আমার সোনার বাংলা');
+  await page.clock.runFor(1000);
+  await expectFirstRow(page, 's0764');
+  await page.clock.resume();
+  await readToTheEnd(page, 's0764');
+});
+
+test('3. English search', async ({ page }) => {
+  await searchField(page).pressSequentially('antaro mamo bikoshito');
+  await expectFirstRow(page, 's0140');
+  await expect(row(page, 's0140')).toContainText(songOf('s0140').latinFirstLine);
+
+  await button(page, 'Clear search').tap();
+  await expect(searchField(page)).toHaveValue('');
+  await searchField(page).fill('amar shonar bangla');
+  await expectFirstRow(page, 's0764');
+  await readToTheEnd(page, 's0764');
+});
+
+test('4. Sort by year', async ({ page }) => {
+  test.slow();
+  const { byId, songs } = readCatalogue();
+
+  // Every real song has a Gregorian year, so the Bengali year shows where missing ones go.
+  await sortBy(page, 'Bengali year', 'Descending');
+  await jumpTo(page, 'Not known');
+  await expectFirstRow(page, songs.find((song) => song.bengaliYear === null).id);
+  await scroller(page).evaluate((list) => list.scrollTo({ top: 1e7 }));
+  await expect.poll(async () => byId((await visibleIds(page)).at(-1))?.bengaliYear).toBeNull();
+
+  await sortBy(page, 'Gregorian year');
+  await page.setViewportSize({ width: 360, height: 2400 });
+  await page.reload();
+  await expect(button(page, 'Sort: Gregorian year, Ascending')).toBeVisible();
+  const seen = new Set();
+  let mostMounted = 0;
+  await expect(async () => {
+    (await visibleIds(page)).forEach((id) => seen.add(id));
+    mostMounted = Math.max(mostMounted, await scroller(page).getByRole('button').count());
+    await scroller(page).evaluate(async (list) => {
+      list.scrollTop += list.clientHeight - 300;
+      for (let frame = 0; frame < 4; frame++) await new Promise(requestAnimationFrame);
+    });
+    expect(seen.size).toBe(2276);
+  }).toPass({ intervals: [0], timeout: 200_000 });
+
+  const years = [...seen].map((id) => byId(id).gregorianYear);
+  expect(years).toEqual([...years].sort());
+  expect(mostMounted).toBeLessThan(100);
+});
+
+test('the jump index reaches a group in two taps', async ({ page }) => {
+  await sortBy(page, 'Tala');
+  await jumpTo(page, 'ঝাঁপতাল');
+  await expectFirstRow(page, readCatalogue().songs.find(({ tala }) => tala === 'ঝাঁপতাল').id);
+});
+
+test('a phonetic keyboard is not disturbed in mid-word', async ({ page }) => {
+  await searchField(page).tap();
+  const keyboard = await page.context().newCDPSession(page);
+  for (const text of ['স', 'সো', 'সোনা']) {
+    await keyboard.send('Input.imeSetComposition', {
+      text,
+      selectionStart: text.length,
+      selectionEnd: text.length,
+    });
+    await expect(button(page, 'Sort: Best match')).toBeVisible();
+  }
+  await keyboard.send('Input.insertText', { text: 'সোনার' });
+  await expect(searchField(page)).toHaveValue('সোনার');
+  await expect(searchField(page)).toBeFocused();
+});
+
+test('a match deep in a song is highlighted, and opens in view', async ({ page }) => {
+  const lines = songOf('s1794').lyrics.split('\n');
+  const index = lines.length - 9;
+  const words = lines[index].match(/[ঀ-৿]+/g).slice(0, 4);
+  await searchField(page).fill(words.join(' '));
+  await expect(row(page, 's1794').getByTestId('match').first()).toContainText(words[0]);
+  await row(page, 's1794').tap();
+  await expect(page.getByTestId(`line-${index}`)).toBeInViewport({ ratio: 1 });
+});
+
+test('Back restores the query and the place in the list; Next follows that list', async ({
+  page,
+}) => {
+  await searchField(page).fill('তুমি');
+  await expect(button(page, 'Sort: Best match')).toBeVisible();
+  await scroller(page).evaluate((list) => list.scrollTo({ top: 3000 }));
+  await expect.poll(async () => (await visibleIds(page)).length).toBeGreaterThan(5);
+  const before = await visibleIds(page);
+
+  await row(page, before[2]).tap();
+  await button(page, 'Next song').tap();
+  await expect(page).toHaveURL(`/song/${before[3]}`);
+  await page.goBack();
+  await expect(searchField(page)).toHaveValue('তুমি');
+  await expect.poll(() => visibleIds(page)).toEqual(before);
+});
+
+test('a detail narrows the list, which can be searched, and its chip widens it', async ({
+  page,
+}) => {
+  await openSong(page, 's0186', 'Details');
+  await button(page, '1914').tap();
+  const total = readCatalogue().songs.filter((song) => song.gregorianYear === 1914).length;
+  await expect(count(page)).toHaveText(`${total} songs`);
+
+  await searchField(page).fill('আমার সোনার বাংলা');
+  await expect(page.getByText('No songs match')).toBeVisible();
+  await button(page, 'Remove filter Gregorian year 1914').tap();
+  await expectFirstRow(page, 's0764');
+});
+
+test('the empty field lists the songs last viewed', async ({ page }) => {
+  await openSong(page, 's0764');
+  await button(page, 'Back').tap();
+  await searchField(page).tap();
+  await expect(page.getByText('Recently viewed')).toBeVisible();
+  await row(page, 's0764').tap();
+  await expect(page).toHaveURL('/song/s0764');
+});
+
+test('5. Favourites', async ({ page }) => {
+  const empty = page.getByText('Star a song to keep it here');
+  await tab(page, 'Favourites').tap();
+  await expect(empty).toBeVisible();
+  await openSong(page, 's0024');
+  await button(page, 'Add to favourites').tap();
+  await expect(button(page, 'Remove from favourites')).toBeVisible();
+
+  await page.goto('/favourites');
+  const y = (await row(page, 's0024').boundingBox()).y + 30;
+  await touch(page, [
+    { x: 280, y },
+    { x: 40, y },
+  ]);
+  await expect(empty).toBeVisible();
+  await button(page, 'Undo').tap();
+  await expect(row(page, 's0024')).toBeVisible();
+});

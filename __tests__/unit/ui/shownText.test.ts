@@ -1,0 +1,50 @@
+import { openSync } from 'fontkit';
+
+import { DETAIL_KEYS } from '@/constants/sortKeys';
+import { piecesOf } from '@/src/catalogue/describe';
+import { rowCaptioner } from '@/src/catalogue/namesakes';
+
+import { FONT_FILES } from '../../support/fontFiles';
+import { describeRealSongs, realCatalogue } from '../../support/realSongs';
+
+describeRealSongs('the text that the app shows', () => {
+  test('every character has a glyph in each bundled font', () => {
+    const shown = realCatalogue().songs.flatMap((song) =>
+      ['firstLine', 'latinFirstLine', 'lyrics', 'transliteration', ...DETAIL_KEYS].map(
+        (key) => song[key],
+      ),
+    );
+    const characters = [...new Set(`${shown.join('')}·…—`)].filter(
+      (character) => character !== '\n',
+    );
+    expect(characters.length).toBeGreaterThan(100);
+    for (const font of FONT_FILES.map((file) => openSync(file))) {
+      expect(
+        characters.filter((character) => !font.hasGlyphForCodePoint(character.codePointAt(0))),
+      ).toEqual([]);
+    }
+  });
+
+  test('no two rows look the same, unless their words are the same too', () => {
+    const { songs } = realCatalogue();
+    const captionOf = rowCaptioner(songs);
+    const seen = new Map();
+    const alike = songs.flatMap((song) => {
+      const row = `${song.firstLine}\n${captionOf(song)}`;
+      const twin = seen.get(row);
+      seen.set(row, song);
+      return twin && twin.lyrics !== song.lyrics ? [[twin.id, song.id]] : [];
+    });
+    expect(alike).toEqual([]);
+  });
+
+  test('a detail cut into its names still reads as the whole detail', () => {
+    for (const song of realCatalogue().songs) {
+      const whole = (key) =>
+        piecesOf(song, key)
+          .map(({ text }) => text)
+          .join('');
+      expect(DETAIL_KEYS.map(whole)).toEqual(DETAIL_KEYS.map((key) => String(song[key] ?? '')));
+    }
+  });
+});
