@@ -15,9 +15,7 @@ function requestOrExit(): ContentRequest {
 
 async function main() {
   const request = requestOrExit();
-  const inputs = await projectInputs();
-  if (!inputs) throw new Error('It is made from the real songs, not from the sample songbook.');
-  const outcomes = await buildContent(request, inputs, showProgress);
+  const outcomes = await buildContent(request, await projectInputs(), showProgress);
   console.log(reportLines(outcomes, request.outDir).join('\n'));
 }
 

@@ -29,9 +29,10 @@ function checkExplanations(dir: string, catalogue: Catalogue, songIds: readonly 
 
 export async function buildContent(
   { outDir, baseUrl, only }: ContentRequest,
-  inputs: ContentInputs,
+  inputs: ContentInputs | null,
   onProgress: (done: number, total: number) => void,
 ): Promise<Outcome[]> {
+  if (!inputs) throw new Error('It is made from the real songs, not from the sample songbook.');
   const catalogue = readCatalogue(inputs.catalogueFile);
   const unknown = only?.filter((songId) => !catalogue.byId(songId)) ?? [];
   if (unknown.length > 0) {
@@ -47,12 +48,12 @@ export async function buildContent(
     idleTimeout: 60_000,
   });
   let done = 0;
-  async function buildSong(songId: string) {
+  const buildSong = async (songId: string) => {
     const jobs = FOLDERS.map((folder): Job => ({ inputs, outDir, baseUrl, folder, songId }));
     const outcomes = await Promise.all(jobs.map((job) => pool.run(job) as Promise<Outcome>));
     onProgress(++done, songIds.length);
     return outcomes;
-  }
+  };
 
   try {
     return (await Promise.all(songIds.map(buildSong))).flat();

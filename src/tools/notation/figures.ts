@@ -65,7 +65,7 @@ export function figureOf(cell: Cell, isBeatAndAHalf: boolean): Figure {
     marks.push(...moved(above, 0, Math.min(ABOVE.baseline, lowest)));
   }
   // Set close, a cell's ৹ signs cannot be taken for its neighbour's.
-  const syllable = cell.syllable.replace(/ ?৹ ?/g, '৹');
+  const syllable = cell.syllable.replace(/ ?[৹০] ?/g, '৹');
   if (syllable) marks.push(centredText(syllable, 0, SYLLABLE_BASELINE, SYLLABLE));
   return { marks, ink: inkOf(marks), reach };
 }

@@ -7,9 +7,13 @@ export interface Glide {
 interface GlideText {
   readonly line: number;
   readonly text: string;
+  readonly isBeat: boolean;
 }
 
-/** Pairs each BEGIN with its END. A glide that lacks one covers just the cells that name it. */
+/**
+ * Pairs each BEGIN with its END. A glide that lacks one covers just the cells that name it, and
+ * one that covers no note is left out. Both count as unread.
+ */
 export function findGlides(column: readonly GlideText[]) {
   const glides: Glide[] = [];
   const unread = new Set<GlideText>();
@@ -31,5 +35,16 @@ export function findGlides(column: readonly GlideText[]) {
     }
   }
   if (opener) unread.add(opener);
-  return { glides, unread: [...unread] };
+
+  const covered = ({ from, to }: Glide) => column.filter(({ line }) => line >= from && line <= to);
+  const isSung = (glide: Glide) => covered(glide).some((cell) => cell.isBeat);
+  // A glide under nothing but a bar crosses it, from the beat before to the beat after.
+  const widened = glides.map((glide) =>
+    isSung(glide) ? glide : { from: glide.from - 1, to: glide.to + 1 },
+  );
+  const unsung = widened.filter((glide) => !isSung(glide)).flatMap(covered);
+  return {
+    glides: widened.filter(isSung),
+    unread: [...new Set([...unread, ...unsung.filter((cell) => cell.text)])],
+  };
 }

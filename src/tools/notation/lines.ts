@@ -18,21 +18,27 @@ export interface Line {
 
 const MOST_BEATS = 12;
 const LONGEST_TALA = 20;
+const SECOND_TALA_SHARE = 0.4;
 const FREE_RHYTHM_BEATS = [8, 6, 4];
 
 const sum = (numbers: readonly number[]) => numbers.reduce((total, next) => total + next, 0);
 const shapeOf = (cycle: Cycle) => cycle.map((division) => division.beats.length);
 
-/** The beats in each division of the song's usual cycle, or none if it is in free rhythm. */
-export function usualShape(cycles: readonly Cycle[]): number[] {
-  const beatsByShape = new Map<string, number>();
-  let usual: number[] = [];
+/**
+ * The beats in each division of the song's cycle. A song that changes its tala has several such
+ * shapes, the commonest first, and one in free rhythm has none.
+ */
+export function commonShapes(cycles: readonly Cycle[]): number[][] {
+  const tally = new Map<string, { shape: number[]; beats: number }>();
   for (const shape of cycles.map(shapeOf)) {
-    const beats = (beatsByShape.get(shape.join()) ?? 0) + sum(shape);
-    beatsByShape.set(shape.join(), beats);
-    if (beats >= (beatsByShape.get(usual.join()) ?? 0)) usual = shape;
+    const beats = (tally.get(shape.join())?.beats ?? 0) + sum(shape);
+    tally.set(shape.join(), { shape, beats });
   }
-  return sum(usual) > LONGEST_TALA || Math.max(...usual) > MOST_BEATS ? [] : usual;
+  const ranked = [...tally.values()].sort((a, b) => b.beats - a.beats);
+  return ranked
+    .filter(({ beats }) => beats >= (ranked[0]?.beats ?? 0) * SECOND_TALA_SHARE)
+    .map(({ shape }) => shape)
+    .filter((shape) => sum(shape) <= LONGEST_TALA && Math.max(...shape) <= MOST_BEATS);
 }
 
 /** The beat at which each line starts when one cycle is wrapped at its division bars. */
@@ -45,9 +51,8 @@ function lineStarts(shape: readonly number[], beatsPerLine: number): number[] {
   return starts;
 }
 
-/** Line lengths that suit the tala, longest first: whole cycles, then even parts of one. */
-export function lineLengths(shape: readonly number[]): number[] {
-  if (shape.length === 0) return FREE_RHYTHM_BEATS;
+/** Whole cycles, and even parts of one. */
+function lengthsFor(shape: readonly number[]): number[] {
   const lengths: number[] = [];
   const shortest = Math.max(...shape);
   for (let beats = MOST_BEATS; beats >= shortest; beats--) {
@@ -56,6 +61,15 @@ export function lineLengths(shape: readonly number[]): number[] {
     if (beats >= sum(shape) ? beats % sum(shape) === 0 : savesALine) lengths.push(beats);
   }
   return lengths;
+}
+
+/** The numbers of beats to a line that suit a song, the most first. */
+export function lineLengths(shapes: readonly (readonly number[])[]): number[] {
+  if (shapes.length === 0) return FREE_RHYTHM_BEATS;
+  const longestDivision = Math.max(...shapes.flat());
+  return [...new Set(shapes.flatMap(lengthsFor))]
+    .filter((beats) => beats >= longestDivision)
+    .sort((a, b) => b - a);
 }
 
 const endsRepeat = (cell: Cell | undefined) =>
@@ -78,7 +92,7 @@ export function breakLines(cycles: readonly Cycle[], shape: number[], beatsPerLi
 
   /** The column in which the last so many beats of a cycle begin. */
   const columnOfTail = (beats: number) => {
-    if (cycleBeats <= beatsPerLine) return beatsPerLine - beats;
+    if (cycleBeats <= beatsPerLine) return beatsPerLine - (beatsPerLine % cycleBeats) - beats;
     const skipped = cycleBeats - beats;
     return skipped - Math.max(...lineStarts(shape, beatsPerLine).filter((at) => at <= skipped));
   };

@@ -44,10 +44,10 @@ export const centredText = (text: string, centre: number, y: number, style: Text
 /** Scales marks about their origin, and then puts that origin at x, y. */
 export function moved(marks: readonly Mark[], x: number, y: number, scale = 1): Mark[] {
   return marks.map((mark) => {
-    const at = { x: x + mark.x * scale, y: y + mark.y * scale };
+    const [left, top] = [x + mark.x * scale, y + mark.y * scale];
     return mark.kind === 'text'
-      ? { ...mark, ...at, size: mark.size * scale }
-      : { ...mark, ...at, width: mark.width * scale, height: mark.height * scale };
+      ? { ...mark, x: left, y: top, size: mark.size * scale }
+      : { ...mark, x: left, y: top, width: mark.width * scale, height: mark.height * scale };
   });
 }
 

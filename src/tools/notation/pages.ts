@@ -52,9 +52,11 @@ function headingRows({ firstLine, tala, raga }: Heading): Row[] {
 function paginate(rows: readonly Row[]): Block[][] {
   const pages: Block[][] = [];
   let y = Infinity;
-  for (const { blocks, height, spaceBefore } of rows) {
+  for (const [index, { blocks, height, spaceBefore, keepWithNext }] of rows.entries()) {
+    const next = keepWithNext ? rows[index + 1] : undefined;
+    const room = height + (next ? next.spaceBefore + next.height : 0);
     y += spaceBefore;
-    if (y + height > PAGE.height - MARGIN.bottom) {
+    if (y + room > PAGE.height - MARGIN.bottom) {
       pages.push([]);
       y = MARGIN.top;
     }

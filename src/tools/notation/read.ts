@@ -53,7 +53,7 @@ const curlQuotes = (syllable: string) =>
 export const isBeat = (cell: Cell) => has(cell.signs, 'note', 'hold');
 
 function readCell(row: readonly string[], line: number) {
-  const [misc = '', onote = '', , , words = ''] = row;
+  const [misc = '', onote = '', , meed = '', words = ''] = row;
   const signs = readNoteSigns(clean(onote));
   const above = readSignsAbove(clean(misc));
   const sung = words.trim().replace(/ +/g, ' ');
@@ -75,7 +75,7 @@ function readCell(row: readonly string[], line: number) {
     syllable: curlQuotes(legible),
     doubtful: barInBeat || has([...signs, ...above], 'unread'),
   };
-  return { cell, unread };
+  return { cell, unread, meed: { line, text: meed, isBeat: isBeat(cell) } };
 }
 
 /** Reads one notation file: a cell for each of its lines, and a list of what made no sense. */
@@ -86,15 +86,13 @@ export function readNotation(file: string): Notation {
 
   const read = rows.map((row, index) => readCell(row, index + 2));
   if (!read.some(({ cell }) => isBeat(cell))) throw new DataError(file, 'has no notes');
-  const { glides, unread } = findGlides(
-    rows.map(([, , , meed = ''], index) => ({ line: index + 2, text: meed })),
-  );
+  const { glides, unread } = findGlides(read.map((entry) => entry.meed));
   return {
     cells: read.map(({ cell }) => cell),
     glides,
     unread: [
       ...read.flatMap((entry) => entry.unread),
-      ...unread.map((mark) => ({ ...mark, column: 'meed' as const })),
+      ...unread.map(({ line, text }) => ({ line, column: 'meed' as const, text })),
     ].sort((a, b) => a.line - b.line),
   };
 }

@@ -2,7 +2,7 @@ import { planColumns } from './columns';
 import { findCycles } from './cycles';
 import { figureOf, findBeatsAndAHalf, SYLLABLE, SYLLABLE_BASELINE, type Figure } from './figures';
 import type { Glide } from './glides';
-import { breakLines, lineLengths, usualShape, type Line, type Slot } from './lines';
+import { breakLines, lineLengths, commonShapes, type Line, type Slot } from './lines';
 import { inkOf, moved, textMark, type Mark } from './marks';
 import type { Cell, Notation } from './read';
 
@@ -17,6 +17,8 @@ export interface Row {
   readonly blocks: readonly Block[];
   readonly height: number;
   readonly spaceBefore: number;
+  /** An upbeat is no use at the foot of a page. */
+  readonly keepWithNext?: boolean;
 }
 
 /** Sizes on a page 360 units wide, and so in pixels on a small phone. */
@@ -25,7 +27,7 @@ const TYPE_SIZE = { smallest: 11, readable: 12.5, largest: 16 };
 const FEW_BEATS = 5;
 
 const LINE = { top: -1.14, bottom: SYLLABLE_BASELINE + 0.34, gap: 0.42, sectionGap: 1.1 };
-const GLIDE = { top: 0.3, height: 0.26 };
+const GLIDE = { top: 0.3, height: 0.26, runOn: 0.6 };
 const CAPTION = { ...SYLLABLE, size: 0.8, tone: 'accent' } as const;
 
 type FigureSlot = Slot & Figure;
@@ -48,8 +50,8 @@ function glideMarks(
     const openEnd = to > lineOf(slots.at(-1));
     // From middle to middle, so that glides that share a cell meet there and do not cross.
     const spill = first === last ? first.reach : 0;
-    const x = (centres[first.stop] ?? 0) - (openStart ? first.reach : spill);
-    const end = (centres[last.stop] ?? 0) + (openEnd ? last.reach : spill);
+    const x = (centres[first.stop] ?? 0) - (openStart ? GLIDE.runOn : spill);
+    const end = (centres[last.stop] ?? 0) + (openEnd ? GLIDE.runOn : spill);
     const { top: y, height } = GLIDE;
     return [{ kind: 'curve', x, y, width: end - x, height, openStart, openEnd, tone: 'ink' }];
   });
@@ -76,25 +78,28 @@ function captionBlock({ caption }: Line, baseline: number): Block {
 /** Sets a song in the longest lines that its tala allows at a readable size. */
 export function setRows({ cells, glides }: Notation, width: number): Row[] {
   const cycles = findCycles(cells);
-  const shape = usualShape(cycles);
+  const shapes = commonShapes(cycles);
   const beatsAndAHalf = findBeatsAndAHalf(cycles);
 
-  const withFigure = (slot: Slot): FigureSlot => ({
-    ...slot,
-    ...figureOf(
-      merged(slot.cells),
-      slot.cells.some((cell) => beatsAndAHalf.has(cell)),
-    ),
-  });
+  // Each length of line that is tried uses the same figures.
+  const figures = new Map<Cell, Figure>();
+  function withFigure({ stop, cells }: Slot): FigureSlot {
+    const cell = merged(cells);
+    const figure = figures.get(cell) ?? figureOf(cell, beatsAndAHalf.has(cell));
+    figures.set(cell, figure);
+    return { stop, cells, marks: figure.marks, ink: figure.ink, reach: figure.reach };
+  }
 
-  const lengths = lineLengths(shape);
+  const lengths = lineLengths(shapes);
   for (const [index, beatsPerLine] of lengths.entries()) {
-    const lines = breakLines(cycles, shape, beatsPerLine).map((line) => ({
+    const lines = breakLines(cycles, shapes[0] ?? [], beatsPerLine).map((line) => ({
       ...line,
       slots: line.slots.map(withFigure),
     }));
     const columns = planColumns(
-      lines.map(({ slots }) => slots.map(({ stop, ink }) => ({ stop, ...ink }))),
+      lines.map(({ slots }) =>
+        slots.map(({ stop, ink }) => ({ stop, left: ink.left, right: ink.right })),
+      ),
       beatsPerLine,
     );
     const size = Math.min(TYPE_SIZE.largest, width / columns.narrowest);
@@ -111,7 +116,10 @@ export function setRows({ cells, glides }: Notation, width: number): Row[] {
       if (line.caption.length > 0) blocks.push(captionBlock(line, top - LINE.gap));
       const curves = glideMarks(line.slots, centres, glides);
       if (curves.length > 0) blocks.push({ cells: [], marks: curves });
-      return toRow(blocks, line.startsSection ? LINE.sectionGap : LINE.gap, size);
+      // Marks above a line must be nearer to it than to the line before.
+      const gap = top < LINE.top - LINE.gap / 2 ? LINE.gap * 1.5 : LINE.gap;
+      const row = toRow(blocks, line.startsSection ? LINE.sectionGap : gap, size);
+      return { ...row, keepWithNext: (line.slots[0]?.stop ?? 0) > 1 };
     });
   }
   return [];

@@ -9,9 +9,8 @@ export interface Run {
 }
 
 const NOTE: TextStyle = { face: 'serif', size: 1, tone: 'ink' };
-const GRACE: TextStyle = { ...NOTE, size: 0.62 };
 const COUNT: TextStyle = { ...NOTE, tone: 'accent' };
-const GRACE_BASELINE = -0.46;
+const RAISED = { size: 0.62, baseline: -0.48, gap: 0.05 };
 
 const BAR = { top: -0.86, height: 1.08, stem: 0.065, serif: 0.3, serifHeight: 0.05, gap: 0.04 };
 
@@ -19,6 +18,11 @@ const textRun = (text: string, style = NOTE, y = 0): Run => ({
   marks: [textMark(text, 0, y, style)],
   width: widthOf(text, style),
 });
+
+function raised(text: string, tone: Tone = 'ink'): Run {
+  const { marks, width } = textRun(text, { ...NOTE, size: RAISED.size, tone }, RAISED.baseline);
+  return { marks: moved(marks, RAISED.gap, 0), width: width + 2 * RAISED.gap };
+}
 
 /** A vowel sign needs something to stand on, or the font draws a dotted circle for it. */
 function looseSign(sign: string): Run {
@@ -70,7 +74,7 @@ export function runOf(sign: Sign): Run {
     case 'note': {
       const { letter, octave, grace } = sign;
       const text = { lower: `${letter}্`, middle: letter, upper: `র্${letter}` }[octave];
-      return grace ? textRun(text, GRACE, GRACE_BASELINE) : textRun(text);
+      return grace ? raised(text) : textRun(text);
     }
     case 'hold':
       return textRun('-', NOTE, -0.06);
@@ -91,6 +95,6 @@ export function runOf(sign: Sign): Run {
     case 'stop':
       return STOP;
     case 'unread':
-      return textRun('?', { ...GRACE, tone: 'accent' }, GRACE_BASELINE);
+      return raised('?', 'accent');
   }
 }

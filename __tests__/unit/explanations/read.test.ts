@@ -1,0 +1,69 @@
+import path from 'node:path';
+
+import { EXPLANATION, newFolder, write } from '@/__tests__/support/contentInputs';
+import { readExplanation } from '@/src/tools/explanations/read';
+
+function read(text, stanzaCount = 2, recordings = []) {
+  const dir = newFolder();
+  for (const name of recordings) write(path.join(dir, name), 'sound');
+  return readExplanation(write(path.join(dir, 's9001.txt'), text), stanzaCount);
+}
+
+test('a file gives each stanza its text and its speech, and then the summary', () => {
+  expect(read(EXPLANATION)).toEqual({
+    modelWritten: true,
+    stanzas: [
+      { text: 'নৌকা ঘাটে এসেছে।', voice: { speech: 'আমরা নৌকায় পড়েছি।'.normalize() } },
+      { text: 'মাঝি গান গায়।'.normalize(), voice: { speech: 'মাঝি গাইছে।' } },
+    ],
+    summary: 'ভোরের ছবি।',
+  });
+});
+
+test.each([
+  ['CRLF and a BOM', `\uFEFF${EXPLANATION.replaceAll('\n', '\r\n')}`],
+  ['blank lines', `\n\n${EXPLANATION.replaceAll('\n', '\n \n\n')}`],
+  ['stray spaces', EXPLANATION.replaceAll(' ', ' \u00A0').replaceAll('\n', '\t\n  ')],
+  ['decomposed letters', EXPLANATION.normalize('NFD')],
+  ['precomposed letters', EXPLANATION.normalize().replaceAll('য\u09BC', '\u09DF')],
+  ['ঃ for a colon', EXPLANATION.replaceAll(':', 'ঃ')],
+])('%s make no difference', (_, text) => {
+  expect(read(text)).toEqual(read(EXPLANATION));
+});
+
+test('any other author is a person', () => {
+  expect(read(EXPLANATION.replace('model', 'শিক্ষক')).modelWritten).toBe(false);
+});
+
+test('a recording takes the place of the speech, which may then be left out', () => {
+  const { stanzas } = read(EXPLANATION.replace(/কণ্ঠ: মাঝি.*/, ''), 2, ['s9001-2.mp3']);
+  expect(stanzas.map(({ voice }) => voice)).toEqual([
+    { speech: expect.any(String) },
+    { recording: expect.stringMatching(/s9001-2\.mp3$/) },
+  ]);
+});
+
+const changed = (from, to) => EXPLANATION.replace(from, to);
+
+test.each([
+  ['too few stanzas', EXPLANATION, 3, /line 12: expected "# স্তবক 3".*has 3 stanzas/],
+  ['too many stanzas', EXPLANATION, 1, /line 8: expected "# সারাংশ".*has 1 stanza$/],
+  ['a stanza out of order', changed('স্তবক 2', 'স্তবক ১'), 2, /line 8: expected "# স্তবক 2"/],
+  ['no author', changed('লেখক: model', ''), 2, /line 1: .*লেখক/],
+  ['nothing in it', '', 2, /line 1: .*লেখক/],
+  ['text under no heading', changed('\n\n', '\nভূমিকা\n'), 2, /line 2: .*no heading/],
+  ['an empty stanza', changed(/মাঝি গান.*/, ''), 2, /line 8: no explanation/],
+  ['no speech', changed(/কণ্ঠ: মাঝি.*/, ''), 2, /line 8: .*or a recording/],
+  ['two speeches', changed('গাইছে।\n', 'গাইছে।\nকণ্ঠ: আবার'), 2, /line 11: .*only one/],
+  ['no summary', changed(/# সারাংশ[^]*/, ''), 2, /line 10: the file ends before "# সারাংশ"/],
+  ['a spoken summary', `${EXPLANATION}কণ্ঠ: শেষ`, 2, /line 14: the summary has no clip/],
+  ['more after the summary', `${EXPLANATION}# টীকা`, 2, /line 14: nothing may follow/],
+])('a file with %s is refused by name and line', (_, text, stanzaCount, message) => {
+  expect(() => read(text, stanzaCount)).toThrow(/s9001\.txt, line/);
+  expect(() => read(text, stanzaCount)).toThrow(message);
+});
+
+test('a file that is not UTF-8, and a recording of no stanza, are refused by name', () => {
+  expect(() => read(Buffer.from(`\uFEFF${EXPLANATION}`, 'utf16le'))).toThrow(/s9001\.txt: .*utf-8/);
+  expect(() => read(EXPLANATION, 2, ['s9001-3.mp3'])).toThrow(/s9001-3\.mp3: the song has 2/);
+});

@@ -1,0 +1,112 @@
+import { readFileSync } from 'node:fs';
+
+import { collisions } from '@/__tests__/support/pageChecks';
+import { describeRealSongs, realCatalogue, sourcesDir } from '@/__tests__/support/realSongs';
+import { notationFiles } from '@/src/tools/notation/files';
+import { typeset } from '@/src/tools/notation/pages';
+import { readNotation } from '@/src/tools/notation/read';
+import { FONT_FILES } from '@/src/tools/notation/type';
+
+const fontkit = process.getBuiltinModule('node:module').createRequire(__filename)('fontkit');
+
+const SOURCE_NOTE = /(জ্ঞ|হ্ম|[সঋরগমপদধণন])(['.]?)/g;
+const OCTAVE = { "'": (note) => `র্${note}`, '.': (note) => `${note}্`, '': (note) => note };
+const DRAWN_NOTE = /^(র্)?(জ্ঞ|হ্ম|[সঋরগমপদধণন])্?$/;
+
+const lettersOf = (text) => text.normalize('NFC').replace(/[^অ-হৎ]/g, '');
+
+/** What each line of a file should show, worked out with no CSV reader and none of the parser. */
+function expectedOf(sourceLine) {
+  const [above, notes, , , syllable] = sourceLine.split(',');
+  return [
+    [...`${notes} ${above}`.matchAll(SOURCE_NOTE)].map(([, note, mark]) => OCTAVE[mark](note)),
+    (notes + above).match(/[-{}()[\]]/g)?.join('') ?? '',
+    lettersOf(syllable.replace('ত্\u200D', 'ৎ')),
+  ].join(' ');
+}
+
+function drawnOf(marks) {
+  const textsIn = (face) => marks.filter((mark) => mark.face === face).map((mark) => mark.text);
+  return [
+    textsIn('serif').filter((text) => DRAWN_NOTE.test(text)),
+    textsIn('serif')
+      .filter((text) => /[-{}()[\]]/.test(text))
+      .join(''),
+    lettersOf(textsIn('sans').join('')),
+  ].join(' ');
+}
+
+describeRealSongs('the notation of the whole book', () => {
+  const faults = { counts: [], beats: [], lost: [], collisions: [], glides: [], small: [] };
+  const drawnText = { serif: new Set(), sans: new Set() };
+  const unread = new Map();
+
+  function examine(song, file) {
+    const lines = readFileSync(file, 'utf8').trimEnd().split('\n').slice(1);
+    const notation = readNotation(file);
+    const pages = typeset(song, notation);
+    const blocks = pages.flat();
+    const marks = blocks.flatMap((block) => block.marks);
+    unread.set(song.id, notation.unread);
+
+    if (notation.cells.length !== lines.length) faults.counts.push(song.id);
+
+    const shown = new Set(blocks.flatMap(({ cells }) => cells.map((cell) => cell.line)));
+    const isBeat = (line) => /[-সঋরগমপদধণনজ]/.test(lines[line - 2].split(',')[1]);
+    const beats = blocks.filter(({ cells }) => cells[0] && isBeat(cells[0].line));
+    const expected = lines.flatMap((text, index) => (isBeat(index + 2) ? [expectedOf(text)] : []));
+    const drawn = beats.map((block) => drawnOf(block.marks));
+    if (drawn.join('\n') !== expected.join('\n')) {
+      faults.beats.push(`${song.id}: ${drawn.find((text, index) => text !== expected[index])}`);
+    }
+    lines.forEach((text, index) => {
+      const [above, notes, , , syllable] = text.split(',');
+      const matters = /[অ-হ]/.test(above + syllable) || /⌶⌶|[{}()[\]]/.test(notes);
+      if (matters && !shown.has(index + 2)) faults.lost.push(`${song.id} line ${index + 2}`);
+    });
+
+    const curves = marks.filter((mark) => mark.kind === 'curve');
+    if (curves.filter((curve) => !curve.openEnd).length !== notation.glides.length) {
+      faults.glides.push(song.id);
+    }
+    if (Math.max(...beats[0].marks.map((mark) => mark.size ?? 0)) < 12) faults.small.push(song.id);
+    faults.collisions.push(...pages.flatMap(collisions).map((found) => `${song.id} ${found}`));
+    for (const mark of marks) if (mark.kind === 'text') drawnText[mark.face].add(mark.text);
+  }
+
+  beforeAll(() => {
+    const catalogue = realCatalogue();
+    for (const [id, file] of notationFiles(sourcesDir())) examine(catalogue.byId(id), file);
+  }, 300_000);
+
+  test('1,700 songs have it, and the catalogue says so of just those', () => {
+    const { songs } = realCatalogue();
+    expect(unread.size).toBe(1700);
+    expect(unread.has('s1085')).toBe(false);
+    expect(songs.filter((song) => song.hasNotation !== unread.has(song.id))).toEqual([]);
+  });
+
+  test('each song has a cell for each line of its file', () => expect(faults.counts).toEqual([]));
+
+  test('each beat is drawn once, in order, with its notes, octaves, brackets and syllable', () => {
+    expect(faults.beats).toEqual([]);
+  });
+
+  test('no double bar, bracket or word is left out', () => expect(faults.lost).toEqual([]));
+  test('each glide is drawn', () => expect(faults.glides).toEqual([]));
+  test('nothing is clipped and nothing overlaps', () => expect(faults.collisions).toEqual([]));
+  test('notes are 12 px or more on a 360 px phone', () => expect(faults.small).toEqual([]));
+
+  test.each(['serif', 'sans'])('the %s font has a glyph for all that it draws', (face) => {
+    const font = fontkit.openSync(FONT_FILES[face]);
+    const characters = [...new Set([...drawnText[face]].join(''))];
+    expect(characters.length).toBeGreaterThan(50);
+    expect(characters.filter((it) => !font.hasGlyphForCodePoint(it.codePointAt(0)))).toEqual([]);
+  });
+
+  test('the known faults of the source are listed', () => {
+    expect(unread.get('s0001')).toEqual([]);
+    expect(unread.get('s0215')).toContainEqual({ line: 171, column: 'onote', text: 'zপ' });
+    expect(unread.get('s1662')).toContainEqual(expect.objectContaining({ column: 'row' }));
+  });
+});

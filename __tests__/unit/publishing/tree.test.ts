@@ -1,0 +1,135 @@
+import '@/__tests__/support/esmPackages';
+
+import { existsSync, readdirSync, readFileSync, rmSync } from 'node:fs';
+import path from 'node:path';
+
+import * as v from 'valibot';
+
+import {
+  contentInputs,
+  EXPLANATION,
+  newFolder,
+  TUNE,
+  write,
+} from '@/__tests__/support/contentInputs';
+import { ExplanationSchema, NotationRecordSchema } from '@/src/content/records';
+import { openPublisher } from '@/src/tools/content/publisher';
+import { openTree } from '@/src/tools/content/tree';
+import { durationOf, synthesise } from '@/src/tools/explanations/audio';
+
+const BASE = 'http://127.0.0.1:9/songs/';
+
+function setUp(folder, songId = 's9001') {
+  const book = contentInputs();
+  const out = newFolder();
+  const tree = openTree(out);
+  const publication = () => openPublisher(book.inputs)(folder, songId);
+  const recordFile = path.join(out, folder, `${songId}.json`);
+  const schema = folder === 'n' ? NotationRecordSchema : ExplanationSchema;
+  return {
+    ...book,
+    tree,
+    publication,
+    recordFile,
+    publish: (base = BASE) => tree.publish(publication(), base),
+    record: () => v.parse(schema, JSON.parse(readFileSync(recordFile, 'utf8'))),
+    fileAt: (url) => path.join(out, url.replace(BASE, '')),
+    names: () => readdirSync(path.join(out, folder)).sort(),
+  };
+}
+
+describe('notation', () => {
+  test('is a record and WebP pages, with a PDF only for a song that begins with অ', async () => {
+    const [featured, other] = [setUp('n'), setUp('n', 's9002')];
+    await Promise.all([featured.publish(), other.publish()]);
+    const { pages, pdfUrl } = featured.record();
+    expect(readFileSync(featured.fileAt(pages[0].imageUrl), 'latin1')).toMatch(/^RIFF[^]{4}WEBP/);
+    expect(readFileSync(featured.fileAt(pdfUrl), 'latin1')).toMatch(/^%PDF-/);
+    expect(other.record()).toMatchObject({ songId: 's9002', pages: [{ index: 1 }], pdfUrl: null });
+  });
+
+  test('keeps its date until its content changes, and then gets new names', async () => {
+    const song = setUp('n');
+    await song.publish();
+    const first = song.record();
+    expect(await song.publish()).toBe(false);
+
+    rmSync(song.fileAt(first.pdfUrl));
+    expect(await song.publish()).toBe(true);
+    expect(existsSync(song.fileAt(first.pdfUrl))).toBe(true);
+    expect(song.record()).toEqual(first);
+
+    await song.publish('https://127.0.0.1:9/');
+    expect(song.record()).toMatchObject({ pdfUrl: expect.stringMatching(/^https:/) });
+    expect(song.record().updatedAt).toBe(first.updatedAt);
+
+    song.setTune(9001, TUNE.replace('গ/পা', 'ধ/পা'));
+    await song.publish();
+    expect(song.record().updatedAt > first.updatedAt).toBe(true);
+    expect(existsSync(song.fileAt(first.pages[0].imageUrl))).toBe(false);
+    expect(song.names()).toHaveLength(3);
+  });
+
+  test('stays as it was when a new file cannot be made', async () => {
+    const song = setUp('n');
+    await song.publish();
+    const [record, names] = [song.record(), song.names()];
+    song.setTune(9001, `${TUNE} প ⌶⌶`);
+    const changed = song.publication();
+    changed.files[0].make = () => Promise.reject(new Error('disk full'));
+
+    await expect(song.tree.publish(changed, BASE)).rejects.toThrow('disk full');
+    expect([song.record(), song.names()]).toEqual([record, names]);
+  });
+
+  test('mends a damaged record, but leaves alone what someone else put there', async () => {
+    const song = setUp('n');
+    const scan = write(song.fileAt('n/s9001-1.webp'), 'a scan');
+    write(song.recordFile, '{"songId":');
+    await song.publish();
+    const theirs = { ...song.record(), pages: [{ index: 1, imageUrl: `${BASE}n/s9001-1.webp` }] };
+    write(song.recordFile, JSON.stringify(theirs));
+
+    await expect(song.publish()).rejects.toThrow(/s9001\.json was not made by this command/);
+    expect(await song.tree.withdraw('n/s9001.json')).toBe(false);
+    expect([song.record(), readFileSync(scan, 'utf8')]).toEqual([theirs, 'a scan']);
+  });
+});
+
+describe('an explanation', () => {
+  test('says that it is a model’s until a person’s words and voice replace it', async () => {
+    const song = setUp('e');
+    await song.publish();
+    const first = song.record();
+    const clip = readFileSync(song.fileAt(first.parts[0].audioUrl));
+    expect(first).toMatchObject({ modelWritten: true, summaryBn: 'ভোরের ছবি।' });
+    expect(first.parts[0]).toMatchObject({
+      stanzaIndex: 1,
+      textBn: 'নৌকা ঘাটে এসেছে।',
+      syntheticVoice: true,
+      durationSec: Math.round(await durationOf(clip)),
+    });
+
+    const recording = await synthesise('এক, দুই, তিন, চার, পাঁচ, সাত, আট, দশ।');
+    write(song.explanationFile, EXPLANATION.replace('model', 'শিক্ষক'));
+    write(song.explanationFile.replace('.txt', '-2.mp3'), recording);
+    await song.publish();
+    const { modelWritten, parts, updatedAt } = song.record();
+    expect(modelWritten).toBe(false);
+    expect(updatedAt > first.updatedAt).toBe(true);
+    expect(parts[0]).toEqual(first.parts[0]);
+    expect(parts[1].syntheticVoice).toBe(false);
+    expect(parts[1].durationSec).toBeGreaterThan(first.parts[1].durationSec + 2);
+    expect(readFileSync(song.fileAt(parts[1].audioUrl)).equals(recording)).toBe(true);
+  });
+
+  test.each([
+    ['is not an mp3', Buffer.from('not sound'), /s9001-1\.mp3: is not an mp3/],
+    ['the app would refuse', Buffer.alloc(26 * 2 ** 20), /s9001-1\.mp3: is over .* 25 MB/],
+  ])('is not published with a recording that %s', async (_, bytes, message) => {
+    const song = setUp('e');
+    write(song.explanationFile.replace('.txt', '-1.mp3'), bytes);
+    await expect(async () => song.publish()).rejects.toThrow(message);
+    expect(existsSync(song.recordFile)).toBe(false);
+  });
+});
