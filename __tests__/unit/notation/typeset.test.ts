@@ -1,5 +1,5 @@
 import { createCanvas, loadImage } from '@napi-rs/canvas';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { notationFile, TUNE } from '@/__tests__/support/contentInputs';
 import { collisions, textOf } from '@/__tests__/support/pageChecks';

@@ -1,7 +1,7 @@
 import { availableParallelism } from 'node:os';
 import path from 'node:path';
 
-import Tinypool from 'tinypool';
+import { Tinypool } from 'tinypool';
 
 import type { Catalogue } from '@/src/catalogue/catalogue';
 import { readCatalogue } from '@/src/tools/catalogue/ensure';

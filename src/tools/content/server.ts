@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { createServer, type IncomingMessage, type ServerResponse } from 'node:http';
+import { createRequire } from 'node:module';
 import type { AddressInfo } from 'node:net';
 import path from 'node:path';
 
@@ -28,6 +29,13 @@ const HEADERS = {
   'Cache-Control': 'no-store',
 };
 
+/**
+ * The typesetter is slow to load, so it waits for the first request. Playwright, which also runs
+ * this server, compiles a TypeScript file that is required but not one that is `import()`ed.
+ */
+const loadPublisher = () =>
+  createRequire(__filename)('./publisher') as typeof import('./publisher');
+
 function reply(response: ServerResponse, status: number, text: string, type = 'text/plain') {
   response.writeHead(status, {
     'Content-Type': `${type}; charset=utf-8`,
@@ -49,8 +57,7 @@ export async function startContentServer({
   let opening: Promise<Publisher | null> | undefined;
   const publisher = () =>
     (opening ??= findInputs()
-      // The typesetter and the voice are slow to load, so they wait for the first request.
-      .then(async (inputs) => inputs && (await import('./publisher')).openPublisher(inputs))
+      .then((inputs) => inputs && loadPublisher().openPublisher(inputs))
       .catch((error: unknown) => {
         opening = undefined;
         throw error;
