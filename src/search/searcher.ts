@@ -1,42 +1,76 @@
-import { fold, type SearchableSong, type StoredSearchIndex } from './buildIndex';
-import type { Snippet } from './snippet';
+import { openBook } from './book';
+import type { SearchableSong, StoredSearchIndex } from './buildIndex';
+import { findBySound } from './findBySound';
+import { findTyped, type SongText } from './findTyped';
+import { wordsOfSpan, wordsOfStretch } from './matchedWords';
+import { noMatches, rankedSongs } from './matches';
+import { createPatternMaker } from './pattern';
+import { PLACE } from './place';
+import { parseQuery } from './query';
+import { type Snippet, snippetOf } from './snippet';
+import { plainWordsOf } from './words';
 
 export type { Snippet };
 
 export interface SearchResult {
+  /** Indexes into the songs, best first. */
   readonly positions: readonly number[];
   readonly isLatin: boolean;
+  /** The matching line of the lyrics, or null when the match is in the first line. */
   snippet(position: number): Snippet | null;
 }
 
 export interface Searcher {
   search(query: string): SearchResult;
+  /** The song's plain words in both scripts. */
   searchKey(position: number): string;
 }
 
+const NOTHING: SearchResult = { positions: [], isLatin: false, snippet: () => null };
+
+function latinTextsOf(stored: StoredSearchIndex): SongText[] {
+  const transliterations = stored.transliterations.split('\n');
+  return stored.latinFirstLines
+    .split('\n')
+    .map((firstLine, position) => ({ firstLine, lyrics: transliterations[position]! }));
+}
+
+/** `songs` are those that the index was built from, in the same order. */
 export function openSearcher(
   stored: StoredSearchIndex,
   songs: readonly SearchableSong[],
 ): Searcher {
-  const keys = stored.keys.split('\n');
-  return {
-    search(query) {
-      const key = fold(query);
-      return {
-        positions: key
-          ? keys.flatMap((text, position) => (text.includes(key) ? position : []))
-          : [],
-        isLatin: /[a-z]/i.test(query),
-        snippet(position) {
-          const song = songs[position];
-          if (!song || fold(song.firstLine).includes(key)) return null;
-          const lines = song.lyrics.split('\n');
-          const lineIndex = lines.findIndex((line) => fold(line).includes(key));
-          const text = lines[lineIndex]?.trim();
-          return text ? { lineIndex, parts: [{ text, matched: true }] } : null;
-        },
-      };
-    },
-    searchKey: (position) => keys[position] ?? '',
-  };
+  const book = openBook(stored);
+  const makePattern = createPatternMaker(book);
+  const respellings = new Map(stored.respellings);
+  const latinTexts = latinTextsOf(stored);
+
+  function search(text: string): SearchResult {
+    const query = parseQuery(text);
+    if (!query || songs.length === 0) return NOTHING;
+    const texts = query.isLatin ? latinTexts : songs;
+    const matches = noMatches(book, query.margin);
+    findBySound(matches, query, makePattern, respellings);
+    const locateTyped = findTyped(matches, query, texts);
+
+    function snippet(position: number): Snippet | null {
+      const match = matches.bestBySong[position];
+      if (match?.place !== PLACE.lyrics) return null;
+      // A transliteration follows its lyrics word for word, so either gives the same numbers.
+      const { lyrics } = texts[position]!;
+      const runs = match.stretches?.map((stretch) => wordsOfStretch(book, stretch)) ?? [
+        wordsOfSpan(lyrics, locateTyped(lyrics)!),
+      ];
+      return snippetOf(songs[position]!.lyrics, runs);
+    }
+    return { positions: rankedSongs(matches), isLatin: query.isLatin, snippet };
+  }
+
+  function searchKey(position: number): string {
+    const { firstLine, lyrics } = songs[position]!;
+    const latin = latinTexts[position]!;
+    return plainWordsOf([firstLine, lyrics, latin.firstLine, latin.lyrics].join(' ')).join(' ');
+  }
+
+  return { search, searchKey };
 }

@@ -1,0 +1,24 @@
+/** Everyday and scholarly spellings, each with its sound. The order matters. */
+const SPELLINGS: readonly (readonly [RegExp, string])[] = [
+  // No spelling has a letter this many times over, so it is a stuck key or gibberish.
+  [/([^aeiou])\1{2,}|([aeiou])\2{4,}/g, '$1$2!'],
+  [/(?:k+s+h?|xh?)m?/g, 'kh'],
+  [/c?k|q/g, 'k'],
+  [/ngk/g, 'nk'],
+  [/^y|z/g, 'j'],
+  [/([sjtd]h?)v/g, '$1w'],
+  [/sh+/g, 's'],
+  [/([kgcjtdpb])h+/g, '$1H'],
+  [/fh?/g, 'pH'],
+  [/vh?/g, 'bH'],
+  [/ee+/g, 'I'],
+  [/oo+/g, 'U'],
+  [/([aiuyw])\1+/g, '$1'],
+  // No word opens with these clusters, so the n of "chnad" or "bnashi" is a chandrabindu.
+  [/^([kcjtdpbh]H?|gH)n([aeiouIU])/, '$1$2N'],
+];
+
+/** Takes the letters a to z. The alphabet of the result is described in fold.ts. */
+export function foldLatin(word: string): string {
+  return SPELLINGS.reduce((text, [typed, sound]) => text.replace(typed, sound), word);
+}

@@ -1,0 +1,74 @@
+import {
+  ADDITION_COSTS,
+  CODES,
+  CONFUSION_COSTS,
+  type Edges,
+  OMISSION_COSTS,
+  SWAPPED_LETTERS,
+} from './costs';
+
+export interface Alignment {
+  readonly cost: number;
+  /** The part of the text that the query covers. */
+  readonly start: number;
+  readonly end: number;
+}
+
+const SPACE = 32;
+/** A cell holds `cost * STEP + start`, so the cheapest path carries its start along for free. */
+const STEP = 1024;
+
+/** The cheapest way to read `typed` as a part of `text`. Both are sounds; `text` is a line or two. */
+export function align(typed: string, text: string, edges: Edges): Alignment {
+  const width = text.length;
+  // Arrays, because reading a string costs five times as much where there is no JIT.
+  const codes = [SPACE];
+  const omitted = [0];
+  let above = [edges.start === null ? 0 : edges.start * STEP];
+  for (let j = 1; j <= width; j++) {
+    const code = (codes[j] = text.charCodeAt(j - 1));
+    omitted[j] = OMISSION_COSTS[codes[j - 1]! * CODES + code]! * STEP;
+    if (edges.start === null) above[j] = above[j - 1]! + omitted[j]!;
+    else above[j] = (code === SPACE ? 0 : edges.start * STEP) + j;
+  }
+
+  let row = above.slice();
+  let twoAbove = above.slice();
+  let before = 0;
+  for (let i = 0; i < typed.length; i++) {
+    const sound = typed.charCodeAt(i);
+    const confusions = sound * CODES;
+    const added = ADDITION_COSTS[(before || SPACE) * CODES + sound]! * STEP;
+    let best = (row[0] = above[0]! + added);
+    for (let j = 1; j <= width; j++) {
+      const code = codes[j]!;
+      best += omitted[j]!;
+      let other = above[j]! + added;
+      if (other < best) best = other;
+      other = above[j - 1]! + CONFUSION_COSTS[confusions + code]! * STEP;
+      if (other < best) best = other;
+      if (code === before && j > 1 && codes[j - 1] === sound) {
+        best = Math.min(best, twoAbove[j - 2]! + SWAPPED_LETTERS * STEP);
+      }
+      row[j] = best;
+    }
+    const spare = twoAbove;
+    twoAbove = above;
+    above = row;
+    row = spare;
+    before = sound;
+  }
+
+  let end = width;
+  let cell = above[width]!;
+  if (edges.end !== null) {
+    cell += edges.end * STEP;
+    for (let j = width - 1; j >= 0; j--) {
+      const closed = above[j]! + (codes[j + 1] === SPACE ? 0 : edges.end * STEP);
+      if (closed > cell) continue;
+      cell = closed;
+      end = j;
+    }
+  }
+  return { cost: Math.floor(cell / STEP), start: cell % STEP, end };
+}

@@ -1,0 +1,79 @@
+import { type Book, passageAt } from './book';
+import { gapCost, type Pattern } from './pattern';
+import { spread } from './spread';
+
+/** A place where a few consonants of the pattern, its seed, are found exactly. */
+export interface Candidate {
+  readonly seedUnit: number;
+  /** Where the pattern would begin if it had no consonant too many or too few. */
+  readonly from: number;
+  /** A rough score of the whole fit. Higher is better. */
+  readonly promise: number;
+}
+
+/** Each seed is one pass over the skeleton, which takes most of a millisecond on Hermes. */
+const MAX_SEEDS = 4;
+const MAX_SEED_COST = 6;
+/** How far a candidate's promise may fall below the best. */
+const PROMISE_MARGIN = 22;
+
+const CONSONANT_GAIN = 8;
+const MAX_GAP_LOSS = 6;
+const SLIP_LOSS = 3;
+const MAX_SLIPS_IN_A_ROW = 2;
+
+/** Scores a greedy walk from consonant `offset`, which lies on `unit`, to one end of the pattern. */
+function walk(book: Book, pattern: Pattern, offset: number, unit: number, step: 1 | -1): number {
+  const { skeleton } = book;
+  const { skeleton: wanted, gaps } = pattern;
+  const back = step === 1 ? 0 : 1;
+  let gain = 0;
+  let slips = 0;
+  for (; offset >= 0 && offset < wanted.length; offset += step, unit += step) {
+    if (wanted[offset] === skeleton[unit]) {
+      slips = 0;
+      const loss = gapCost(book, gaps[offset + 1 - back]!, unit - back);
+      gain += CONSONANT_GAIN - (loss < MAX_GAP_LOSS ? loss : MAX_GAP_LOSS);
+      continue;
+    }
+    if (++slips > MAX_SLIPS_IN_A_ROW) break;
+    gain -= SLIP_LOSS;
+    const next = wanted[offset + step];
+    if (next === skeleton[unit + step]) continue;
+    // Not one consonant for another, so one side may have an extra. The other side waits a step.
+    if (wanted[offset] === skeleton[unit + step]) offset -= step;
+    else if (next === skeleton[unit]) unit -= step;
+  }
+  return gain;
+}
+
+function seedCost(book: Book, pattern: Pattern, offset: number, unit: number, length: number) {
+  let cost = 0;
+  for (let at = 1; at < length && cost <= MAX_SEED_COST; at++) {
+    cost += gapCost(book, pattern.gaps[offset + at]!, unit + at - 1);
+  }
+  return cost;
+}
+
+/** The most promising place in each song that has a seed of the pattern, best first. */
+export function findCandidates(book: Book, pattern: Pattern, seedLength: number): Candidate[] {
+  const { skeleton } = book;
+  const bySong = new Map<number, Candidate>();
+  let floor = 0;
+  for (const offset of spread(pattern.skeleton.length - seedLength, MAX_SEEDS)) {
+    const seed = pattern.skeleton.slice(offset, offset + seedLength);
+    for (let unit = skeleton.indexOf(seed); unit >= 0; unit = skeleton.indexOf(seed, unit + 1)) {
+      if (seedCost(book, pattern, offset, unit, seedLength) > MAX_SEED_COST) continue;
+      const promise = walk(book, pattern, offset, unit, 1) + walk(book, pattern, offset, unit, -1);
+      if (promise < floor) continue;
+      floor = Math.max(floor, promise - PROMISE_MARGIN);
+      const song = passageAt(book, unit) >> 1;
+      if (promise > (bySong.get(song)?.promise ?? -1)) {
+        bySong.set(song, { seedUnit: unit, from: unit - offset - 1, promise });
+      }
+    }
+  }
+  return Array.from(bySong.values())
+    .filter(({ promise }) => promise >= floor)
+    .sort((a, b) => b.promise - a.promise || a.seedUnit - b.seedUnit);
+}

@@ -1,0 +1,62 @@
+import { passageAt } from './book';
+import { PHRASE_EDGES, TYPO } from './costs';
+import { addSoundMatch, type Matches } from './matches';
+import type { PatternMaker } from './pattern';
+import { skeletonOf } from './skeleton';
+import { spread } from './spread';
+import { exactStretches } from './stretch';
+
+/** Enough consonants that a phrase is seldom in a song by chance. */
+const PHRASE_LENGTH = 6;
+const MAX_PHRASE_COST = 8;
+const MIN_PHRASES = 3;
+const MIN_SHARE_FOUND = 0.4;
+const MAX_PROBES = 8;
+const MAX_SONGS = 12;
+
+function splitIntoPhrases(wordSounds: readonly string[]): string[] {
+  const phrases: string[] = [];
+  let phrase = '';
+  for (const word of wordSounds) {
+    phrase = phrase ? `${phrase} ${word}` : word;
+    if (skeletonOf(phrase).length < PHRASE_LENGTH) continue;
+    phrases.push(phrase);
+    phrase = '';
+  }
+  return phrases;
+}
+
+/**
+ * Finds the song of a long text that is not one run of it: a verse pasted from another edition,
+ * with a heading, a repeated refrain or a line left out. Enough of its phrases must be there.
+ */
+export function findVerse(matches: Matches, wordSounds: readonly string[], make: PatternMaker) {
+  const { book } = matches;
+  const phrases = splitIntoPhrases(wordSounds).map((sounds) => make(sounds, PHRASE_EDGES));
+  if (phrases.length < MIN_PHRASES) return;
+
+  const votes = new Map<number, number>();
+  for (const probe of spread(phrases.length - 1, MAX_PROBES)) {
+    const found = exactStretches(book, phrases[probe]!, 0, book.gaps.length, MAX_PHRASE_COST);
+    const songs = new Set(found.map(({ from }) => passageAt(book, from) >> 1));
+    // A phrase that many songs have says little about any of them.
+    songs.forEach((song) => votes.set(song, (votes.get(song) ?? 0) + 1 / songs.size));
+  }
+
+  const likeliest = Array.from(votes).sort((a, b) => b[1] - a[1] || a[0] - b[0]);
+  for (const [song] of likeliest.slice(0, MAX_SONGS)) {
+    const first = book.passages[2 * song + 1]!;
+    const last = book.passages[2 * song + 2]! - 1;
+    const stretches = phrases.flatMap((phrase) =>
+      exactStretches(book, phrase, first, last, MAX_PHRASE_COST).slice(0, 1),
+    );
+    if (stretches.length < Math.max(MIN_PHRASES - 1, MIN_SHARE_FOUND * phrases.length)) continue;
+    const missed = phrases.length - stretches.length;
+    const cost = stretches.reduce((sum, stretch) => sum + stretch.cost, TYPO + 2 * TYPO * missed);
+    addSoundMatch(
+      matches,
+      stretches.sort((a, b) => a.from - b.from),
+      cost,
+    );
+  }
+}
