@@ -14,7 +14,7 @@ export const USAGE = `Usage: npm run -s songs -- COMMAND
   search             for each query on standard input, the matching ids, best first
   sort KEY asc|desc  all ids in that order
 KEY is one of ${SORT_KEYS.join(', ')}.
-A query may have up to ${MAX_QUERY_LENGTH} characters.`;
+Only the first ${MAX_QUERY_LENGTH} characters of a query are read.`;
 
 const oneOf = <const Options extends readonly string[]>(options: Options, what: string) =>
   v.picklist(options, ({ input, received }) =>
