@@ -21,12 +21,13 @@ function inBookOrder(songs: readonly Song[], bookSize: number): readonly Song[] 
   return byRank.filter((song) => song !== undefined);
 }
 
-/** The order of songs within a group, which only the first line's own direction reverses. */
+/** The order of songs within a group. Book ranks run from 0 with no gaps, so they index arrays. */
 function inTieOrder(all: readonly Song[], key: SortKey, subset = all): readonly Song[] {
   if (key === 'category') return inBookOrder(subset, all.length);
   if (subset === all) return all;
-  const chosen = new Set(subset);
-  return all.filter((song) => chosen.has(song));
+  const isChosen = new Uint8Array(all.length);
+  for (const song of subset) isChosen[song.bookRank] = 1;
+  return all.filter((song) => isChosen[song.bookRank] === 1);
 }
 
 /** Sorts and groups the catalogue, or a subset of it in any order, without comparing anything. */
