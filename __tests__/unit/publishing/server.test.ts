@@ -12,7 +12,7 @@ const running = [];
 afterEach(() => Promise.all(running.splice(0).map((server) => server.close())));
 
 async function serve(inputs = contentInputs().inputs, cacheDir = newFolder()) {
-  const server = await startContentServer({ cacheDir, findInputs: async () => inputs });
+  const server = await startContentServer({ cacheDir, inputs });
   running.push(server);
   const url = (treePath) => `http://127.0.0.1:${server.port}/${treePath}`;
   return {

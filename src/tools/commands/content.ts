@@ -1,3 +1,4 @@
+import { ensureCatalogue } from '@/src/tools/catalogue/ensure';
 import { buildContent } from '@/src/tools/content/build';
 import { projectInputs } from '@/src/tools/content/inputs';
 import { reportLines, showProgress } from '@/src/tools/content/report';
@@ -15,7 +16,8 @@ function requestOrExit(): ContentRequest {
 
 async function main() {
   const request = requestOrExit();
-  const outcomes = await buildContent(request, await projectInputs(), showProgress);
+  await ensureCatalogue();
+  const outcomes = await buildContent(request, projectInputs(), showProgress);
   console.log(reportLines(outcomes, request.outDir).join('\n'));
 }
 

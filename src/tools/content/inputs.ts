@@ -1,6 +1,6 @@
-import { ensureCatalogue } from '@/src/tools/catalogue/ensure';
 import { EXPLANATIONS_DIR } from '@/src/tools/explanations/files';
 import { CATALOGUE_FILE } from '@/src/tools/paths';
+import { findLocalSources } from '@/src/tools/sources/locate';
 
 /** Where the things that content is made from are kept. */
 export interface ContentInputs {
@@ -9,9 +9,12 @@ export interface ContentInputs {
   readonly explanationsDir: string;
 }
 
-/** Null when there is only the sample songbook, whose songs have no content. */
-export async function projectInputs(): Promise<ContentInputs | null> {
-  const { sourcesDir } = await ensureCatalogue();
-  if (sourcesDir === null) return null;
+/**
+ * What `ensureCatalogue` has left on this machine. Null when there is only the sample songbook,
+ * whose songs have no content.
+ */
+export function projectInputs(): ContentInputs | null {
+  const sourcesDir = findLocalSources();
+  if (!sourcesDir) return null;
   return { sourcesDir, catalogueFile: CATALOGUE_FILE, explanationsDir: EXPLANATIONS_DIR };
 }

@@ -18,7 +18,7 @@ interface ServerOptions {
   port?: number;
   host?: string;
   cacheDir?: string;
-  findInputs?: () => Promise<ContentInputs | null>;
+  inputs?: ContentInputs | null;
 }
 
 const CONTENT_PATH = /^\/(([ne])\/(s\d{4})[\w-]*\.\w+)(?:\?|$)/;
@@ -44,24 +44,20 @@ function reply(response: ServerResponse, status: number, text: string, type = 't
   response.end(text);
 }
 
-/** Serves the tree that `npm run content` writes, making each file when it is first asked for. */
+/**
+ * Serves the tree that `npm run content` writes, making each file when it is first asked for.
+ * The catalogue must have been built.
+ */
 export async function startContentServer({
   port = 0,
   host = '127.0.0.1',
   cacheDir = path.join(CACHE_DIR, 'content'),
-  findInputs = projectInputs,
+  inputs = projectInputs(),
 }: ServerOptions = {}): Promise<{ port: number; close(): Promise<void> }> {
   const tree = openTree(cacheDir);
   const sendFile = sirv(cacheDir, { dev: true, extensions: [] });
 
-  let opening: Promise<Publisher | null> | undefined;
-  const publisher = () =>
-    (opening ??= findInputs()
-      .then((inputs) => inputs && loadPublisher().openPublisher(inputs))
-      .catch((error: unknown) => {
-        opening = undefined;
-        throw error;
-      }));
+  let publisher: Publisher | null = null;
 
   async function answer(request: IncomingMessage, response: ServerResponse) {
     const { method, url = '', headers } = request;
@@ -74,7 +70,9 @@ export async function startContentServer({
     if (!address) return reply(response, 400, 'The Host header is not an address');
 
     const [, treePath, folder, songId] = CONTENT_PATH.exec(url) ?? [];
-    const publication = songId ? (await publisher())?.(folder as Folder, songId) : null;
+    if (!songId || !inputs) return reply(response, 404, 'Not found');
+    publisher ??= loadPublisher().openPublisher(inputs);
+    const publication = publisher(folder as Folder, songId);
     if (publication && treePath === publication.recordPath) {
       const record = await tree.recordOf(publication, address.origin);
       return reply(response, 200, JSON.stringify(record), 'application/json');
