@@ -37,5 +37,7 @@ describeRealSongs('the voice, given the lexicon’s spelling', () => {
     ['নিয়ে', 'nie'],
     ['হয়তো', 'hɔjto'],
     ['গান', 'ɡan'],
+    ['হাত', 'hat'],
+    ['চায়', 'tʃaj'],
   ])('says %s as %s', (word, sounds) => expect(soundsOf(word)).toBe(sounds));
 });

@@ -12,7 +12,7 @@ const PRECOMPOSED: Record<string, string> = { ড: '\u09DC', ঢ: '\u09DD', য:
 const NUKTA_AND_VOWEL = /([ডঢয])\u09BC(?=[া-ৌ])/g;
 
 /**
- * eSpeak sounds every unwritten vowel inside a word and hardly any at its end, so it says আমরা as
+ * eSpeak sounds every unwritten vowel inside a word and guesses at its end, so it says আমরা as
  * "amora" and ছিল as "chhil". The speller writes out what the lexicon knows: আম্‌রা, ছিলো.
  */
 export function loadSpeller(sourcesDir: string): (text: string) => string {
@@ -29,9 +29,9 @@ export function loadSpeller(sourcesDir: string): (text: string) => string {
     return syllables
       .map(({ text, vowel, marks }, index) => {
         if (vowel || marks) return text;
-        if (index === syllables.length - 1) return voicing[index] ? `${text}ো` : text;
+        if (voicing[index]) return index === syllables.length - 1 ? `${text}ো` : text;
         // A hasanta would silence য় itself, so the word is parted there instead.
-        return voicing[index] ? text : text + (text === YA ? ' ' : SILENT);
+        return text + (text === YA ? ' ' : SILENT);
       })
       .join('');
   }
