@@ -16,6 +16,11 @@ test('a cell is read as grace notes, octaves, holds and brackets', () => {
   ]);
 });
 
+test('a numbered version of the tune is not a half beat', () => {
+  const [{ signs, above }] = read('1:⌶///2: স').cells;
+  expect([signs[0], ...above]).toEqual([1, 2].map((digit) => ({ kind: 'version', digit })));
+});
+
 test('a quotation mark is sung text, and swallows no rows', () => {
   const { cells } = read(`স/"মে র/ঘে -/র্'' গ/ও`);
   expect(cells.map((cell) => cell.syllable)).toEqual(['“মে', 'ঘে', 'র্”', 'ও']);

@@ -3,13 +3,13 @@ import { readText } from '@/src/tools/sources/files';
 
 import { recordingsOf } from './files';
 
-export interface ExplainedStanza {
+interface ExplainedStanza {
   readonly text: string;
   /** A recording's file, or else the words for the synthetic voice. */
   readonly voice: { readonly recording: string } | { readonly speech: string };
 }
 
-export interface ExplanationText {
+interface ExplanationText {
   readonly modelWritten: boolean;
   readonly stanzas: readonly ExplainedStanza[];
   readonly summary: string;

@@ -1,5 +1,5 @@
 /** How far the ink at one stop of a line reaches to each side, in ems. */
-export interface Extent {
+interface Extent {
   readonly stop: number;
   readonly left: number;
   readonly right: number;

@@ -15,7 +15,7 @@ export interface Joint {
   readonly caption: readonly Cell[];
 }
 
-export interface Division {
+interface Division {
   readonly before: Joint;
   readonly beats: readonly Cell[];
   readonly after: Joint;

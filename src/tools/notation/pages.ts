@@ -5,7 +5,7 @@ import type { Notation } from './read';
 import { setRows, type Block, type Row } from './rows';
 import { bengaliDigits } from './type';
 
-export type Heading = Pick<Song, 'firstLine' | 'tala' | 'raga'>;
+type Heading = Pick<Song, 'firstLine' | 'tala' | 'raga'>;
 export type Page = readonly Block[];
 
 /** The shape of A-series paper, at the width of a small phone. */

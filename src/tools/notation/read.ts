@@ -16,7 +16,7 @@ export interface Cell {
   readonly doubtful: boolean;
 }
 
-export interface UnreadText {
+interface UnreadText {
   readonly line: number;
   readonly column: 'misc' | 'onote' | 'meed' | 'words' | 'row';
   readonly text: string;

@@ -3,7 +3,7 @@ import type { Sign } from './signs';
 import { bengaliDigits } from './type';
 
 /** Marks in ems from the start of their baseline, and the room that they take along it. */
-export interface Run {
+interface Run {
   readonly marks: readonly Mark[];
   readonly width: number;
 }
@@ -84,6 +84,8 @@ export function runOf(sign: Sign): Run {
       return textRun('৹');
     case 'count':
       return textRun(bengaliDigits(sign.digit) + (sign.stressed ? '´' : ''), COUNT);
+    case 'version':
+      return textRun(`${bengaliDigits(sign.digit)}:`, COUNT);
     case 'bracket':
       return textRun(sign.text);
     case 'asterisk':

@@ -8,6 +8,8 @@ export type Sign =
   | { kind: 'quarter' }
   /** A beat of the tala, above its cell. The stressed one is the সম. */
   | { kind: 'count'; digit: number; stressed: boolean }
+  /** Numbers the two versions of a tune that are set one above the other. */
+  | { kind: 'version'; digit: number }
   | { kind: 'bracket'; text: string }
   | { kind: 'divisionBar' }
   | { kind: 'cycleBar' }
@@ -31,6 +33,7 @@ const COMMON_RULES: readonly Rule[] = [
     }),
   ],
   [/^-/, () => ({ kind: 'hold' })],
+  [/^([12]):/, ([, digit]) => ({ kind: 'version', digit: Number(digit) })],
   [/^:/, () => ({ kind: 'half' })],
   [/^[{}()[\]]/, ([text]) => ({ kind: 'bracket', text })],
   [/^⌶/, () => ({ kind: 'cycleBar' })],
