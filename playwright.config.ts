@@ -12,5 +12,5 @@ export default defineConfig({
   timeout: 90_000,
   expect: { timeout: 15_000 },
   reporter: 'list',
-  use: { ...PHONE, baseURL: APP_URL, launchOptions: LAUNCH_OPTIONS },
+  use: { ...PHONE, baseURL: APP_URL, launchOptions: LAUNCH_OPTIONS, actionTimeout: 20_000 },
 });

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { Platform } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 
 import { clampLyricsZoom } from '@/src/store/settings';
@@ -20,15 +21,19 @@ export function useLyricsZoom() {
     const pinch = Gesture.Pinch()
       .withTestId('lyrics-pinch')
       .runOnJS(true)
-      .onStart(({ focalY }) => place.hold(focalY))
+      // Touches are measured from the view everywhere; a browser's `focalY` is not.
+      .onTouchesDown(({ allTouches: [first, second] }) => {
+        if (first && second) place.hold((first.y + second.y) / 2);
+      })
       .onUpdate(({ scale }) => setPinchedZoom(zoomAt(scale)))
       .onEnd(({ scale }) => {
         saveSetting({ name: 'lyricsZoom', value: zoomAt(scale) });
         setPinchedZoom(null);
-        place.release();
-      });
-    // Unless the two are declared simultaneous, the scroll view cancels the pinch.
-    return Gesture.Simultaneous(pinch, Gesture.Native());
+      })
+      .onFinalize(() => place.release());
+    // On a phone the scroll view cancels the pinch unless the two are declared simultaneous. In a
+    // browser `touch-action` settles that, and a native gesture would reset it.
+    return Platform.OS === 'web' ? pinch : Gesture.Simultaneous(pinch, Gesture.Native());
   }
 
   return { zoom: pinchedZoom ?? savedZoom, isPinching: pinchedZoom !== null, pinchGesture };

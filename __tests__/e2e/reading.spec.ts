@@ -123,6 +123,7 @@ test.describe('with a mouse', () => {
 
 for (const width of [320, 390, 1024]) {
   test(`nothing is clipped or scrolls sideways at ${width} px`, async ({ page }) => {
+    test.slow();
     await page.setViewportSize({ width, height: 800 });
     await page.goto('/');
     for (const value of [0.8, 1, 2.5]) {

@@ -88,19 +88,32 @@ test('4. Sort by year', async ({ page }) => {
   await page.setViewportSize({ width: 360, height: 2400 });
   await page.reload();
   await expect(button(page, 'Sort: Gregorian year, Ascending')).toBeVisible();
-  const seen = new Set();
-  let mostMounted = 0;
-  await expect(async () => {
-    (await visibleIds(page)).forEach((id) => seen.add(id));
-    mostMounted = Math.max(mostMounted, await scroller(page).getByRole('button').count());
-    await scroller(page).evaluate(async (list) => {
-      list.scrollTop += list.clientHeight - 300;
-      for (let frame = 0; frame < 4; frame++) await new Promise(requestAnimationFrame);
-    });
-    expect(seen.size).toBe(2276);
-  }).toPass({ intervals: [0], timeout: 200_000 });
+  const { seen, mostMounted } = await scroller(page).evaluate(async (list) => {
+    const seen = new Set();
+    let mostMounted = 0;
+    for (let isAtEnd = false; !isAtEnd;) {
+      await new Promise(requestAnimationFrame);
+      const frame = list.getBoundingClientRect();
+      const rows = [...list.querySelectorAll('[data-testid^="song-s"]')]
+        .map((element) => ({
+          id: element.dataset.testid.slice(5),
+          box: element.getBoundingClientRect(),
+        }))
+        .sort((a, b) => a.box.top - b.box.top);
+      mostMounted = Math.max(mostMounted, rows.length);
+      const shown = rows.filter(({ box }) => box.bottom > frame.top && box.top < frame.bottom);
+      // Until the list has drawn this far there are holes taller than a group's header.
+      const tops = [...shown.map(({ box }) => box.top), frame.bottom];
+      if (tops.some((top, at) => top - (shown[at - 1]?.box.bottom ?? frame.top) > 60)) continue;
+      shown.forEach(({ id }) => seen.add(id));
+      isAtEnd = list.scrollTop + list.clientHeight >= list.scrollHeight - 1;
+      list.scrollTop += list.clientHeight - 400;
+    }
+    return { seen: [...seen], mostMounted };
+  });
 
-  const years = [...seen].map((id) => byId(id).gregorianYear);
+  expect(seen).toHaveLength(2276);
+  const years = seen.map((id) => byId(id).gregorianYear);
   expect(years).toEqual([...years].sort());
   expect(mostMounted).toBeLessThan(100);
 });

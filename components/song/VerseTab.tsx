@@ -7,6 +7,7 @@ import { useLyricsZoom } from '@/hooks/useLyricsZoom';
 import { useReadingPlace } from '@/hooks/useReadingPlace';
 import { describe } from '@/src/catalogue/describe';
 import type { Song } from '@/src/catalogue/song';
+import { mouseSelectionProps } from '@/src/ui/browserInput';
 import { COLUMN_WIDTH, GUTTER, LYRICS_FONT_SIZE } from '@/src/ui/metrics';
 import { Text } from '@/src/ui/Text';
 import { shapeVerse } from '@/src/verse/shape';
@@ -56,6 +57,7 @@ export function VerseTab({ song, isLatin, foundLine }: VerseTabProps) {
         {...place.scrollProps}
         testID="verse-page"
         scrollEnabled={!isPinching}
+        {...mouseSelectionProps}
         contentContainerStyle={styles.page}
       >
         <Text variant="caption" tone="quiet" lang="bn" style={styles.heading}>

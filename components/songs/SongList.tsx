@@ -8,6 +8,7 @@ import type { SongListModel } from '@/hooks/useSongList';
 import { openSong } from '@/hooks/useSongNavigation';
 import type { SongGroup } from '@/src/catalogue/arrange';
 import type { Song } from '@/src/catalogue/song';
+import { rowOrderProps } from '@/src/ui/browserInput';
 
 import { GroupHeader, groupLabel } from './GroupHeader';
 import { scrollRowToTop } from './scrollRowToTop';
@@ -78,6 +79,7 @@ export function SongList({ ref, list, bottomInset, onOpen }: SongListProps) {
       ref={flashList}
       testID="song-list"
       data={items}
+      {...rowOrderProps}
       renderItem={renderItem}
       keyExtractor={keyOf}
       getItemType={typeOf}

@@ -15,6 +15,7 @@
 - { song: s0140, wrong: ঊজ্জ্বল, right: উজ্জ্বল, reason: wrong vowel }
 - { song: s0155, wrong: ঊধর্বমুখে, right: ঊর্ধ্বমুখে, reason: garbled conjunct }
 - { song: s0166, wrong: ঊঠে, right: উঠে, reason: wrong vowel }
+- { song: s0201, wrong: আজি মন, right: আজি মম মন, reason: missing word }
 - { song: s0227, wrong: ছাড়াচিঠি, right: ছাড়চিঠি, reason: stray vowel sign }
 - { song: s0229, wrong: ভাঙ্বে, right: ভাঙবে, reason: stray hasanta }
 - { song: s0231, wrong: ঊধর্ব, right: ঊর্ধ্ব, reason: garbled conjunct }
@@ -84,6 +85,7 @@
 - { song: s0942, wrong: ঝিল্লিঝ্ঙ্কারে, right: ঝিল্লিঝঙ্কারে, reason: stray hasanta }
 - { song: s0943, wrong: বেদনগুঞ্জ্ন, right: বেদনগুঞ্জন, reason: stray hasanta }
 - { song: s0977, wrong: মোরে ঃ, right: 'মোরে—', reason: garbled character }
+- { song: s0982, wrong: ভেঙেছে, right: ভেঙেছ, reason: stray vowel sign }
 - { song: s0984, wrong: ত্রন্দন, right: ক্রন্দন, reason: ত্র for ক্র }
 - { song: s0999, wrong: ঊর্ধমুখে, right: ঊর্ধ্বমুখে, reason: garbled conjunct }
 - { song: s1001, wrong: ভলো, right: ভালো, reason: missing vowel sign }
@@ -145,6 +147,7 @@
 - { song: s1868, wrong: হৃদয়ামাঝ, right: হৃদয়মাঝ, reason: stray vowel sign }
 - { song: s1869, wrong: মুছৈব, right: মুছইব, reason: wrong vowel }
 - { song: s1869, wrong: ভিখিনি, right: তিখিনি, reason: wrong letter }
+- { song: s1870, wrong: রজনি, right: রজনী, reason: wrong vowel }
 - { song: s1871, wrong: অযি, right: অয়ি, reason: য for য় }
 - { song: s1871, wrong: দেযনু, right: দেয়নু, reason: য for য় }
 - { song: s1871, wrong: রাটায়ব, right: রটায়ব, reason: stray vowel sign }

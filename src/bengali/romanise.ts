@@ -1,3 +1,4 @@
+import { toLatinDigits } from './digits';
 import { normalise } from './normalise';
 import { spell } from './romaniseSpelling';
 import { syllablesOf } from './romaniseSyllables';
@@ -29,8 +30,7 @@ export function romaniseWord(word: string, known: KnownVoicing): string {
 
 /** Replaces each Bengali word, digit and stop, and leaves the layout as it is. */
 export function romaniseText(text: string, latinOf: (word: string) => string): string {
-  return restoreDroppedVowels(normalise(text))
+  return restoreDroppedVowels(toLatinDigits(normalise(text)))
     .replace(WORD, (word) => latinOf(plainWord(word)))
-    .replace(/[০-৯]/g, (digit) => String(digit.charCodeAt(0) - '০'.charCodeAt(0)))
     .replace(/([?!]?)[।॥]+/g, (_stop, mark: string) => mark || '.');
 }

@@ -1,16 +1,13 @@
 import type { DetailKey, SortKey } from '@/constants/sortKeys';
 import { WORDING } from '@/constants/wording';
+import { toBengaliDigits } from '@/src/bengali/digits';
 
 import { valuesOf } from './narrow';
 import type { Song } from './song';
 
-const BENGALI_DIGITS = '০১২৩৪৫৬৭৮৯';
-
 /** A detail as it is shown: the Bengali year in Bengali digits, with its era. */
 export function formatValue(key: SortKey, value: string | number): string {
-  if (key !== 'bengaliYear') return String(value);
-  const year = String(value).replace(/\d/g, (digit) => BENGALI_DIGITS.charAt(Number(digit)));
-  return `${year} ${WORDING.bengaliEra}`;
+  return key === 'bengaliYear' ? `${toBengaliDigits(value)} ${WORDING.bengaliEra}` : String(value);
 }
 
 /** As `formatValue`, for places with no label beside it, where a bare number would puzzle. */

@@ -1,3 +1,4 @@
+import { ensureCatalogue } from '../catalogue/ensure';
 import { findChromium } from '../chromium';
 import { runCommand } from '../runCommand';
 import { runPackage } from '../runPackage';
@@ -10,6 +11,8 @@ function whyNoBrowserTests() {
 }
 
 runCommand(async () => {
+  // Tests never download: with no songs at hand they run on the sample songbook.
+  if (findLocalSources()) await ensureCatalogue();
   const jestArguments = process.argv.slice(2);
   await runPackage('jest/bin/jest', jestArguments);
   if (jestArguments.length > 0) return;

@@ -2,6 +2,7 @@ import path from 'node:path';
 
 import * as v from 'valibot';
 
+import { toLatinDigits } from '@/src/bengali/digits';
 import { normalise } from '@/src/bengali/normalise';
 
 import { readTable } from './files';
@@ -25,9 +26,6 @@ export type TagorewebSong = Record<Detail, string> & {
   part: string;
 };
 
-const latinDigits = (text: string) =>
-  text.replace(/[০-৯]/g, (digit) => String(digit.charCodeAt(0) - '০'.charCodeAt(0)));
-
 /** The details run together, each behind its label. One that is absent becomes ''. */
 function splitDetails(details: string): Record<Detail, string> {
   const pieces = details.split(ANY_LABEL);
@@ -38,8 +36,8 @@ function splitDetails(details: string): Record<Detail, string> {
   return {
     raga: after(LABELS.raga),
     tala: after(LABELS.tala),
-    bengaliDate: latinDigits(after(LABELS.bengaliDate)),
-    gregorianDate: latinDigits(after(LABELS.gregorianDate)),
+    bengaliDate: toLatinDigits(after(LABELS.bengaliDate)),
+    gregorianDate: toLatinDigits(after(LABELS.gregorianDate)),
     place: after(LABELS.place),
     notators: after(LABELS.notators),
   };
