@@ -118,6 +118,18 @@ test('4. Sort by year', async ({ page }) => {
   expect(mostMounted).toBeLessThan(100);
 });
 
+test('a covered list mounts no more rows than a shown one', async ({ page }) => {
+  await page
+    .getByTestId(/^song-s/)
+    .first()
+    .tap();
+  await button(page, 'Back').tap();
+  await tab(page, 'Settings').tap();
+  await tab(page, 'Songs').tap();
+  await expect(count(page)).toHaveText('2,276 songs');
+  expect(await page.getByTestId(/^song-s/).count()).toBeLessThan(100);
+});
+
 test('the jump index reaches a group in two taps', async ({ page }) => {
   await sortBy(page, 'Tala');
   await jumpTo(page, 'ঝাঁপতাল');

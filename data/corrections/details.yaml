@@ -101,6 +101,7 @@ spellings:
 
   place:
     - { right: কলকাতা, wrong: [কলিকাতা], reason: The commoner spelling }
+    - { right: 'জোড়াসাঁকো, কলকাতা', wrong: [জোড়াসাঁকো], reason: A quarter of the city }
     - { right: আহমেদাবাদ, wrong: [আমেদাবাদ], reason: One city }
     - { right: শাহজাদপুর, wrong: [সাজাদপুর], reason: One town }
     - { right: কোলন, wrong: [কল্যন], reason: Cologne }

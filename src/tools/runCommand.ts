@@ -1,7 +1,9 @@
+import { messageOf } from './sources/files';
+
 /** Runs a command's work, and turns a failure into one plain message and an exit code. */
 export function runCommand(work: () => Promise<void>) {
   work().catch((error: unknown) => {
-    console.error(error instanceof Error ? error.message : error);
+    console.error(messageOf(error));
     process.exit(1);
   });
 }

@@ -88,9 +88,9 @@ function findMargin(lines: readonly ReturnType<typeof readLine>[]): number {
 }
 
 function indentSnapper(indents: readonly number[]) {
-  const levels = [0];
+  const deepestFirst = [0];
   for (const indent of [...indents].sort((a, b) => a - b)) {
-    if (indent - (levels.at(-1) ?? 0) > INDENT_JITTER) levels.push(indent);
+    if (indent - Math.max(...deepestFirst) > INDENT_JITTER) deepestFirst.unshift(indent);
   }
-  return (indent: number) => levels.filter((level) => level <= indent).at(-1) ?? 0;
+  return (indent: number) => deepestFirst.find((level) => level <= indent) ?? 0;
 }

@@ -1,19 +1,13 @@
-import { mkdirSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { type Catalogue, openCatalogue } from '@/src/catalogue/catalogue';
 import type { Edition } from '@/src/catalogue/stored';
 import { CATALOGUE_FILE } from '@/src/tools/paths';
 import { locateSources, sourceSettings } from '@/src/tools/sources/locate';
+import { writeWhole } from '@/src/tools/writeWhole';
 
 import { fingerprintInputs, hasStamp, stampOf } from './freshness';
-
-function writeAtomically(file: string, content: string) {
-  const partial = `${file}.${process.pid}.partial`;
-  mkdirSync(path.dirname(file), { recursive: true });
-  writeFileSync(partial, content);
-  renameSync(partial, file);
-}
 
 /** Builds the catalogue if it is stale. Damaged sources throw, and the last good one stays. */
 export async function ensureCatalogue(
@@ -31,8 +25,8 @@ export async function ensureCatalogue(
     if (sources.dir) settings.report(`Building the catalogue from ${sources.dir}`);
     // Loaded late, to keep the usual run, which has nothing to build, quick.
     const { buildCatalogue } = await import('./build');
-    writeAtomically(file, JSON.stringify(buildCatalogue(sources.dir)));
-    writeAtomically(stampFile, stampOf(fingerprint, file));
+    await writeWhole(file, JSON.stringify(buildCatalogue(sources.dir)));
+    await writeWhole(stampFile, stampOf(fingerprint, file));
   }
   return { edition: sources.dir === null ? 'sample' : 'full', sourcesDir: sources.dir };
 }

@@ -1,6 +1,5 @@
-import { randomUUID } from 'node:crypto';
 import { existsSync, statSync } from 'node:fs';
-import { mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { readFile, rm } from 'node:fs/promises';
 import path from 'node:path';
 
 import * as v from 'valibot';
@@ -11,24 +10,13 @@ import {
   type Explanation,
   type NotationRecord,
 } from '@/src/content/records';
+import { writeWhole } from '@/src/tools/writeWhole';
 
 import { MEDIA_NAME, type MediaFile, type Publication, type RecordBody } from './publication';
 
 type ContentRecord = NotationRecord | Explanation;
 
 const RecordSchema = v.union([NotationRecordSchema, ExplanationSchema]);
-
-/** A reader, or another writer, sees all of the file or none of it. */
-async function writeWhole(file: string, data: string | Uint8Array) {
-  const partial = path.join(path.dirname(file), `.${randomUUID()}.partial`);
-  await mkdir(path.dirname(file), { recursive: true });
-  try {
-    await writeFile(partial, data);
-    await rename(partial, file);
-  } finally {
-    await rm(partial, { force: true });
-  }
-}
 
 async function readRecord(file: string): Promise<ContentRecord | null> {
   if (!existsSync(file)) return null;

@@ -1,3 +1,4 @@
+import { toLatinDigits } from '@/src/bengali/digits';
 import { stripJoiners } from '@/src/bengali/normalise';
 import { readText } from '@/src/tools/sources/files';
 
@@ -34,7 +35,7 @@ const SUMMARY = /^#+ ?সারাংশ$/;
 function stanzaNumber(heading: Line): number | null {
   const digits = STANZA.exec(stripJoiners(heading.text))?.[1];
   if (!digits) return null;
-  return Number(digits.replace(/[০-৯]/g, (digit) => String('০১২৩৪৫৬৭৮৯'.indexOf(digit))));
+  return Number(toLatinDigits(digits));
 }
 
 const textOf = (lines: readonly Line[]) => lines.map((line) => line.text).join(' ');

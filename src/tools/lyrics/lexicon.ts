@@ -1,26 +1,17 @@
-import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { parse } from 'csv-parse/sync';
-
-import { normalise, stripJoiners } from '@/src/bengali/normalise';
+import { stripJoiners } from '@/src/bengali/normalise';
 import { syllablesOf, type Syllable, type Voicing } from '@/src/bengali/romaniseSyllables';
+import { readText } from '@/src/tools/sources/files';
 
 /** Each spelling with its first transcription, such as "k O . m o l". */
 export type Lexicon = ReadonlyMap<string, string>;
 
 export function readLexicon(sourcesDir: string): Lexicon {
-  const rows = parse(readFileSync(path.join(sourcesDir, 'bn-lexicon', 'lexicon.tsv')), {
-    delimiter: '\t',
-    comment: '#',
-    quote: false,
-    bom: true,
-    relax_column_count: true,
-    skip_empty_lines: true,
-  });
+  const text = stripJoiners(readText(path.join(sourcesDir, 'bn-lexicon', 'lexicon.tsv')));
+  // The file has no quoting, and a CSV parser takes seconds over its rows of uneven length.
   const lexicon = new Map<string, string>();
-  for (const [spelling = '', transcription = ''] of rows) {
-    const word = stripJoiners(normalise(spelling));
+  for (const [, word = '', transcription = ''] of text.matchAll(/^([^#\t\n]+)\t([^\t\r\n]*)/gm)) {
     if (!lexicon.has(word)) lexicon.set(word, transcription);
   }
   return lexicon;

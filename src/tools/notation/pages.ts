@@ -1,9 +1,9 @@
+import { toBengaliDigits } from '@/src/bengali/digits';
 import type { Song } from '@/src/catalogue/song';
 
 import { centredText, moved, widthOf, type TextStyle } from './marks';
 import type { Notation } from './read';
 import { setRows, type Block, type Row } from './rows';
-import { bengaliDigits } from './type';
 
 type Heading = Pick<Song, 'firstLine' | 'tala' | 'raga'>;
 export type Page = readonly Block[];
@@ -73,7 +73,7 @@ function footer(page: Page, title: string, number: number, count: number): Block
   const [start, ...rest] = wrap(title, FOOTER, TEXT_WIDTH * 0.4);
   const text = [
     `${start}${rest.length > 0 ? '…' : ''}`,
-    `${bengaliDigits(number)} / ${bengaliDigits(count)}`,
+    `${toBengaliDigits(number)} / ${toBengaliDigits(count)}`,
     ...(hasDoubt ? [DOUBT_NOTE] : []),
   ].join('  •  ');
   return { cells: [], marks: [centredText(text, CENTRE, FOOTER_BASELINE, FOOTER)] };

@@ -1,6 +1,7 @@
+import { toBengaliDigits } from '@/src/bengali/digits';
+
 import { moved, textMark, widthOf, type Mark, type TextStyle, type Tone } from './marks';
 import type { Sign } from './signs';
-import { bengaliDigits } from './type';
 
 /** Marks in ems from the start of their baseline, and the room that they take along it. */
 interface Run {
@@ -83,9 +84,9 @@ export function runOf(sign: Sign): Run {
     case 'quarter':
       return textRun('৹');
     case 'count':
-      return textRun(bengaliDigits(sign.digit) + (sign.stressed ? '´' : ''), COUNT);
+      return textRun(toBengaliDigits(sign.digit) + (sign.stressed ? '´' : ''), COUNT);
     case 'version':
-      return textRun(`${bengaliDigits(sign.digit)}:`, COUNT);
+      return textRun(`${toBengaliDigits(sign.digit)}:`, COUNT);
     case 'bracket':
       return textRun(sign.text);
     case 'asterisk':

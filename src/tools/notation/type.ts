@@ -48,6 +48,3 @@ export function measure(text: string, face: Face): Box & { advance: number } {
   measured.set(key, size);
   return size;
 }
-
-export const bengaliDigits = (number: number) =>
-  String(number).replace(/\d/g, (digit) => '০১২৩৪৫৬৭৮৯'.charAt(Number(digit)));
