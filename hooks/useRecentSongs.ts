@@ -1,14 +1,17 @@
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
-import { addRecentView } from '@/src/store/recentViews';
+import { addRecentView, type RecentView } from '@/src/store/recentViews';
 
 import { useLibrary } from './useLibrary';
 import { useSongsOf } from './useSongsOf';
 
-export function useRecentSongs() {
+const NO_VIEWS: readonly RecentView[] = [];
+
+/** Empty until `isWanted`, so that a covered list is not redrawn for each song that is read. */
+export function useRecentSongs(isWanted: boolean) {
   const { recentViews } = useLibrary().userData;
-  return useSongsOf(useStore(recentViews.store, (state) => state.entries));
+  return useSongsOf(useStore(recentViews.store, ({ entries }) => (isWanted ? entries : NO_VIEWS)));
 }
 
 export function useRecordView(songId: string) {

@@ -1,4 +1,5 @@
 import { fireEvent, screen, within } from 'expo-router/testing-library';
+import { AccessibilityInfo } from 'react-native';
 
 import { SORT_KEY_LABELS } from '@/constants/sortKeys';
 
@@ -63,6 +64,12 @@ test('the field is uncontrolled and limited, and its button empties it at once',
 
   await press('button', 'Clear search');
   expect(shownIds()).toHaveLength(sampleSongs.length);
+});
+
+test('a screen reader hears how many songs match', async () => {
+  await renderApp();
+  await search('qqqqzzzz');
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('0 songs');
 });
 
 test('a match in the lyrics shows its line, and opens at it', async () => {

@@ -18,12 +18,12 @@ const sized = (fontSize: number) => ({ fontSize, lineHeight: fontSize * ROW_HEIG
 export function Verse({ verse, fontSize, lang, foundLine }: VerseProps) {
   const { wash } = usePalette();
   const textProps = { variant: 'verse', selectable: true, allowFontScaling: false } as const;
-  return verse.lines.map(({ index, speaker, hung, left, rows, spaceAbove }) => (
+  const lines = verse.lines.map(({ index, speaker, hung, left, rows, spaceAbove }) => (
     <View
       key={index}
       accessible
       testID={`line-${index}`}
-      {...languageProps(lang)}
+      accessibilityLanguage={lang}
       style={[
         { marginTop: spaceAbove * fontSize, paddingLeft: verse.left * fontSize },
         index === foundLine && [styles.found, { backgroundColor: wash }],
@@ -50,6 +50,7 @@ export function Verse({ verse, fontSize, lang, foundLine }: VerseProps) {
       )}
     </View>
   ));
+  return <View {...languageProps(lang)}>{lines}</View>;
 }
 
 const styles = StyleSheet.create({

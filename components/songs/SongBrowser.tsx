@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { YStack } from 'tamagui';
 
 import { WORDING } from '@/constants/wording';
@@ -26,12 +26,13 @@ export function SongBrowser({ narrowing, bottomInset = 0 }: SongBrowserProps) {
   const { catalogue } = useLibrary();
   const { query, type } = useSearchQuery();
   const list = useSongList(query, narrowing);
-  const recentSongs = useRecentSongs();
   const listHandle = useRef<SongListHandle>(null);
   const [sheet, setSheet] = useState<'sort' | 'jump' | null>(null);
   // This outlasts the field's focus, which a tap on a recent song takes away before it lands.
   const [isSearching, setIsSearching] = useState(false);
-  const showsRecent = isSearching && query === '' && !narrowing && recentSongs.length > 0;
+  const stopSearching = useCallback(() => setIsSearching(false), []);
+  const recentSongs = useRecentSongs(isSearching && query === '' && !narrowing);
+  const showsRecent = recentSongs.length > 0;
   const closeSheet = () => setSheet(null);
 
   return (
@@ -40,10 +41,10 @@ export function SongBrowser({ narrowing, bottomInset = 0 }: SongBrowserProps) {
       <SearchField
         onType={type}
         onFocus={() => setIsSearching(true)}
-        onCancel={showsRecent ? () => setIsSearching(false) : undefined}
+        onCancel={showsRecent ? stopSearching : undefined}
       />
       {showsRecent ? (
-        <RecentSongs songs={recentSongs} onOpen={() => setIsSearching(false)} />
+        <RecentSongs songs={recentSongs} onOpen={stopSearching} />
       ) : (
         <YStack flex={1}>
           <ListToolbar
@@ -66,7 +67,7 @@ export function SongBrowser({ narrowing, bottomInset = 0 }: SongBrowserProps) {
               ref={listHandle}
               list={list}
               bottomInset={bottomInset}
-              onOpen={() => setIsSearching(false)}
+              onOpen={stopSearching}
             />
           )}
         </YStack>

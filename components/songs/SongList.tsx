@@ -1,6 +1,13 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useScrollToTop } from 'expo-router';
-import { useImperativeHandle, useLayoutEffect, useMemo, useRef, type Ref } from 'react';
+import {
+  useCallback,
+  useImperativeHandle,
+  useLayoutEffect,
+  useMemo,
+  useRef,
+  type Ref,
+} from 'react';
 import { Keyboard, Platform } from 'react-native';
 
 import { SongRow } from '@/components/shared/SongRow';
@@ -54,25 +61,28 @@ export function SongList({ ref, list, bottomInset, onOpen }: SongListProps) {
     jumpTo: (group) => scrollRowToTop(flashList, items.indexOf(group)),
   }));
 
-  function renderItem({ item }: { item: Item }) {
-    if (isGroup(item)) {
-      return <GroupHeader label={groupLabel(sortKey, item)} count={item.songs.length} />;
-    }
-    const snippet = matches?.snippet(item);
-    function open(song: Song) {
-      Keyboard.dismiss();
-      onOpen();
-      openSong(song, songs, snippet?.lineIndex);
-    }
-    return (
-      <SongRow
-        song={item}
-        showsLatin={matches?.isLatin}
-        snippet={snippet}
-        onPress={() => open(item)}
-      />
-    );
-  }
+  const renderItem = useCallback(
+    ({ item }: { item: Item }) => {
+      if (isGroup(item)) {
+        return <GroupHeader label={groupLabel(sortKey, item)} count={item.songs.length} />;
+      }
+      const snippet = matches?.snippet(item);
+      function open(song: Song) {
+        Keyboard.dismiss();
+        onOpen();
+        openSong(song, songs, snippet?.lineIndex);
+      }
+      return (
+        <SongRow
+          song={item}
+          showsLatin={matches?.isLatin}
+          snippet={snippet}
+          onPress={() => open(item)}
+        />
+      );
+    },
+    [songs, matches, sortKey, onOpen],
+  );
 
   return (
     <FlashList

@@ -1,6 +1,4 @@
-import { AccessibilityInfo, Platform } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 
-/** Speaks what `aria-live` speaks on Android and the web: iOS has no live regions. */
-export function announce(message: string) {
-  if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
-}
+/** Speaks on a phone what `aria-live` speaks in a browser: a phone's Text has no live region. */
+export const announce = (message: string) => AccessibilityInfo.announceForAccessibility(message);

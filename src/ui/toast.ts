@@ -1,6 +1,6 @@
-import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-root-toast';
 
+import { announce } from './announce';
 import { CORNER, GUTTER } from './metrics';
 import { PALETTES } from './palette';
 import { TEXT_STYLES } from './Text';
@@ -8,7 +8,7 @@ import { TEXT_STYLES } from './Text';
 const ABOVE_BOTTOM_BAR = -72;
 
 export function showToast(message: string) {
-  AccessibilityInfo.announceForAccessibility(message);
+  announce(message);
   Toast.show(message, {
     position: ABOVE_BOTTOM_BAR,
     duration: Toast.durations.LONG,

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { STORAGE_TIMEOUT_MS } from '@/constants/limits';
 import { addFavourite, removeFavourites } from '@/src/store/favourites';

@@ -1,5 +1,5 @@
 import { createCanvas, GlobalFonts } from '@napi-rs/canvas';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { depthOf, placeAt } from '@/src/verse/readingPlace';
 import { shapeVerse } from '@/src/verse/shape';

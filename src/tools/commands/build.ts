@@ -30,7 +30,7 @@ runCommand(async () => {
     },
   });
   const options = v.parse(Options, values);
-  const contentUrl = process.env.EXPO_PUBLIC_CONTENT_URL;
+  const contentUrl = v.parse(v.optional(v.string()), process.env.EXPO_PUBLIC_CONTENT_URL);
 
   const { edition } = await ensureCatalogue();
   if (options.prepare && process.env.EAS_BUILD_PROFILE === 'development') return;
