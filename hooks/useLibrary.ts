@@ -1,13 +1,11 @@
 import { createContext, useContext } from 'react';
 
 import type { Catalogue } from '@/src/catalogue/catalogue';
-import type { Song } from '@/src/catalogue/song';
 import type { UserData } from '@/src/store/userData';
 
 /** What every screen reads: the songs, and what the person has stored. */
 export interface Library {
   readonly catalogue: Catalogue;
-  readonly captionOf: (song: Song) => string;
   readonly userData: UserData;
 }
 

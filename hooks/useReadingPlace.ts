@@ -30,7 +30,7 @@ export function useReadingPlace(page: Page, firstLineIndex: number | undefined) 
   const pin = useRef<Pin | null>(
     firstLineIndex === undefined
       ? null
-      : { place: { lineIndex: firstLineIndex, share: 0 }, screenY: height * EYE_LEVEL },
+      : { place: { lineIndex: firstLineIndex, share: 0 }, screenY: height / 2 },
   );
   const contentHeight = useRef(Infinity);
 

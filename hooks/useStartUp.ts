@@ -4,7 +4,6 @@ import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
 import { openCatalogue } from '@/src/catalogue/catalogue';
-import { rowCaptioner } from '@/src/catalogue/namesakes';
 import { readStored } from '@/src/catalogue/readStored';
 import { createUserData, type UserData } from '@/src/store/userData';
 import { FONT_FILES } from '@/src/ui/fonts';
@@ -20,8 +19,7 @@ async function openLibrary(userData: UserData): Promise<Library> {
     // Without its own fonts the book is still readable in the system's.
     loadFonts(FONT_FILES).catch(() => undefined),
   ]);
-  const catalogue = openCatalogue(stored);
-  return { catalogue, captionOf: rowCaptioner(catalogue.songs), userData };
+  return { catalogue: openCatalogue(stored), userData };
 }
 
 export function useStartUp() {

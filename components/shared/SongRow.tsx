@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { useLibrary } from '@/hooks/useLibrary';
+import { rowCaption } from '@/src/catalogue/namesakes';
 import type { Song } from '@/src/catalogue/song';
 import type { Snippet } from '@/src/search/searcher';
 import { languageProps } from '@/src/ui/language';
@@ -18,7 +19,7 @@ interface SongRowProps {
 }
 
 export function SongRow({ song, onPress, showsLatin = false, snippet }: SongRowProps) {
-  const { captionOf } = useLibrary();
+  const { catalogue } = useLibrary();
   const { rule } = usePalette();
   return (
     <Pressable
@@ -47,7 +48,7 @@ export function SongRow({ song, onPress, showsLatin = false, snippet }: SongRowP
         </Text>
       )}
       <Text variant="caption" tone="quiet" style={styles.caption}>
-        {captionOf(song)}
+        {rowCaption(song, catalogue.songs)}
       </Text>
     </Pressable>
   );

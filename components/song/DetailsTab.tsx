@@ -71,5 +71,6 @@ function Detail({ song, detail }: { song: Song; detail: DetailKey }) {
 const styles = StyleSheet.create({
   page: { padding: GUTTER },
   label: { width: '36%', paddingVertical: 11 },
-  name: { maxWidth: '100%', justifyContent: 'center' },
+  // The padding widens a short name's target without parting it from its hyphen.
+  name: { maxWidth: '100%', justifyContent: 'center', paddingHorizontal: 8, marginHorizontal: -8 },
 });

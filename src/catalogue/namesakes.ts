@@ -6,26 +6,35 @@ import type { Song } from './song';
 const PLAIN: readonly DetailKey[] = ['category', 'tala'];
 const FULL: readonly DetailKey[] = ['category', 'subCategory', 'tala', 'gregorianYear'];
 
-/**
- * Gives the quiet line under each song's first line. Songs that share a first line get more
- * details, and those that share the details too get the first line of verse where they part.
- */
-export function rowCaptioner(songs: readonly Song[]): (song: Song) => string {
-  const byFirstLine = new Map<string, Song[]>();
-  for (const song of songs) {
-    byFirstLine.set(song.firstLine, [...(byFirstLine.get(song.firstLine) ?? []), song]);
-  }
-  return (song) => {
-    const namesakes = byFirstLine.get(song.firstLine)?.filter(({ id }) => id !== song.id) ?? [];
-    if (namesakes.length === 0) return describe(song, PLAIN);
-    const caption = describe(song, FULL);
-    const twins = namesakes.filter((other) => describe(other, FULL) === caption);
-    const ownLine = linesOf(song).find(
-      (line) => !twins.some((twin) => linesOf(twin).includes(line)),
-    );
-    return twins.length > 0 && ownLine ? `${caption}\n… ${ownLine}` : caption;
-  };
-}
+/** Songs stand in first-line order, so those that begin alike are this near each other. */
+const REACH = 4;
 
+const lettersOf = (song: Song) => song.firstLine.replace(/[^ঀ-৿]/g, '');
 const linesOf = (song: Song) =>
   song.lyrics.split('\n').map((line) => line.trim().replace(/ +/g, ' '));
+
+function namesakesOf(song: Song, songs: readonly Song[]): Song[] {
+  const position = songs.indexOf(song);
+  const own = lettersOf(song);
+  return songs.slice(Math.max(0, position - REACH), position + REACH + 1).filter((other) => {
+    const letters = lettersOf(other);
+    return other !== song && (letters.startsWith(own) || own.startsWith(letters));
+  });
+}
+
+/**
+ * The quiet line under a song's first line. Songs that begin alike get more details, and those that
+ * share the details too get the first line of verse where they part.
+ */
+export function rowCaption(song: Song, songs: readonly Song[]): string {
+  const namesakes = namesakesOf(song, songs);
+  if (namesakes.length === 0) return describe(song, PLAIN);
+
+  const caption = describe(song, FULL);
+  const twins = namesakes.filter((other) => describe(other, FULL) === caption);
+  if (twins.length === 0) return caption;
+
+  const theirLines = twins.flatMap(linesOf);
+  const ownLine = linesOf(song).find((line) => line !== '' && !theirLines.includes(line));
+  return ownLine ? `${caption}\n… ${ownLine}` : caption;
+}

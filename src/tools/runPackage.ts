@@ -20,7 +20,7 @@ export async function runPackage(script: string, args: string[], environment: En
   if (child.exitCode) throw new Error(`${script} ended with exit code ${child.exitCode}`);
 }
 
-/** Expo's command line, kept from calling Expo's servers so that it needs no network or account. */
+/** Expo's command line, in its offline mode so that it needs no network or account. */
 export const runExpo = (args: string[], environment: Environment = {}) =>
   runPackage('expo/bin/cli', args, {
     EXPO_OFFLINE: '1',

@@ -1,13 +1,13 @@
 import { readFileSync } from 'node:fs';
 
+import { openSync } from 'fontkit';
+
 import { collisions } from '@/__tests__/support/pageChecks';
 import { describeRealSongs, realCatalogue, sourcesDir } from '@/__tests__/support/realSongs';
 import { notationFiles } from '@/src/tools/notation/files';
 import { typeset } from '@/src/tools/notation/pages';
 import { readNotation } from '@/src/tools/notation/read';
 import { FONT_FILES } from '@/src/tools/notation/type';
-
-const fontkit = process.getBuiltinModule('node:module').createRequire(__filename)('fontkit');
 
 const SOURCE_NOTE = /(জ্ঞ|হ্ম|[সঋরগমপদধণন])(['.]?)/g;
 const OCTAVE = { "'": (note) => `র্${note}`, '.': (note) => `${note}্`, '': (note) => note };
@@ -98,7 +98,7 @@ describeRealSongs('the notation of the whole book', () => {
   test('notes are 12 px or more on a 360 px phone', () => expect(faults.small).toEqual([]));
 
   test.each(['serif', 'sans'])('the %s font has a glyph for all that it draws', (face) => {
-    const font = fontkit.openSync(FONT_FILES[face]);
+    const font = openSync(FONT_FILES[face]);
     const characters = [...new Set([...drawnText[face]].join(''))];
     expect(characters.length).toBeGreaterThan(50);
     expect(characters.filter((it) => !font.hasGlyphForCodePoint(it.codePointAt(0)))).toEqual([]);

@@ -2,7 +2,7 @@ import { openSync } from 'fontkit';
 
 import { DETAIL_KEYS } from '@/constants/sortKeys';
 import { piecesOf } from '@/src/catalogue/describe';
-import { rowCaptioner } from '@/src/catalogue/namesakes';
+import { rowCaption } from '@/src/catalogue/namesakes';
 
 import { FONT_FILES } from '../../support/fontFiles';
 import { describeRealSongs, realCatalogue } from '../../support/realSongs';
@@ -27,15 +27,22 @@ describeRealSongs('the text that the app shows', () => {
 
   test('no two rows look the same, unless their words are the same too', () => {
     const { songs } = realCatalogue();
-    const captionOf = rowCaptioner(songs);
     const seen = new Map();
     const alike = songs.flatMap((song) => {
-      const row = `${song.firstLine}\n${captionOf(song)}`;
+      const row = `${song.firstLine}\n${rowCaption(song, songs)}`;
       const twin = seen.get(row);
       seen.set(row, song);
       return twin && twin.lyrics !== song.lyrics ? [[twin.id, song.id]] : [];
     });
     expect(alike).toEqual([]);
+  });
+
+  test('versions of one song name their part of the book and their year', () => {
+    const { songs, byId } = realCatalogue();
+    for (const song of ['s0851', 's2074', 's2231'].map(byId)) {
+      expect(rowCaption(song, songs)).toContain(song.subCategory);
+      expect(rowCaption(song, songs)).toContain(String(song.gregorianYear));
+    }
   });
 
   test('a detail cut into its names still reads as the whole detail', () => {

@@ -1,19 +1,23 @@
+import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { stripJoiners } from '@/src/bengali/normalise';
+import { normalise, stripJoiners } from '@/src/bengali/normalise';
 import { syllablesOf, type Syllable, type Voicing } from '@/src/bengali/romaniseSyllables';
-import { readText } from '@/src/tools/sources/files';
+import { DataError } from '@/src/tools/sources/files';
 
 /** Each spelling with its first transcription, such as "k O . m o l". */
 export type Lexicon = ReadonlyMap<string, string>;
 
 export function readLexicon(sourcesDir: string): Lexicon {
-  const text = stripJoiners(readText(path.join(sourcesDir, 'bn-lexicon', 'lexicon.tsv')));
-  // The file has no quoting, and a CSV parser takes seconds over its rows of uneven length.
+  const file = path.join(sourcesDir, 'bn-lexicon', 'lexicon.tsv');
   const lexicon = new Map<string, string>();
-  for (const [, word = '', transcription = ''] of text.matchAll(/^([^#\t\n]+)\t([^\t\r\n]*)/gm)) {
+  // The file has no quoting, and a CSV parser takes seconds over its rows of uneven length.
+  const rows = readFileSync(file, 'utf8').matchAll(/^([^#\t\n]+)\t([^\t\r\n]*)/gm);
+  for (const [, spelling = '', transcription = ''] of rows) {
+    const word = stripJoiners(normalise(spelling));
     if (!lexicon.has(word)) lexicon.set(word, transcription);
   }
+  if (lexicon.size === 0) throw new DataError(file, 'has no rows');
   return lexicon;
 }
 
