@@ -26,8 +26,6 @@ module.exports = {
       testEnvironment: 'node',
       testMatch: ['<rootDir>/__tests__/unit/**/*.test.ts'],
       transform: { '\\.m?[jt]sx?$': '<rootDir>/__tests__/support/nodeTransform.js' },
-      // fontkit and what it needs are published only as ES modules.
-      transformIgnorePatterns: ['/node_modules/(?!fontkit/|unicode-|brotli/|dfa/|restructure/)'],
       moduleNameMapper,
     },
     phoneProject('ios'),

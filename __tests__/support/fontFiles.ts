@@ -9,3 +9,11 @@ export const FONT_FILES = [
   fontFile('Sans', '400Regular'),
   fontFile('Sans', '600SemiBold'),
 ];
+
+// fontkit is an ES module, which only Node's own loader can run.
+const fontkit = process.getBuiltinModule('node:module').createRequire(__filename)('fontkit');
+
+export function missingGlyphs(file, characters) {
+  const font = fontkit.openSync(file);
+  return characters.filter((character) => !font.hasGlyphForCodePoint(character.codePointAt(0)));
+}

@@ -1,7 +1,6 @@
 import { readFileSync } from 'node:fs';
 
-import { openSync } from 'fontkit';
-
+import { missingGlyphs } from '@/__tests__/support/fontFiles';
 import { collisions } from '@/__tests__/support/pageChecks';
 import { describeRealSongs, realCatalogue, sourcesDir } from '@/__tests__/support/realSongs';
 import { notationFiles } from '@/src/tools/notation/files';
@@ -98,10 +97,9 @@ describeRealSongs('the notation of the whole book', () => {
   test('notes are 12 px or more on a 360 px phone', () => expect(faults.small).toEqual([]));
 
   test.each(['serif', 'sans'])('the %s font has a glyph for all that it draws', (face) => {
-    const font = openSync(FONT_FILES[face]);
     const characters = [...new Set([...drawnText[face]].join(''))];
     expect(characters.length).toBeGreaterThan(50);
-    expect(characters.filter((it) => !font.hasGlyphForCodePoint(it.codePointAt(0)))).toEqual([]);
+    expect(missingGlyphs(FONT_FILES[face], characters)).toEqual([]);
   });
 
   test('the known faults of the source are listed', () => {

@@ -1,10 +1,8 @@
-import { openSync } from 'fontkit';
-
 import { DETAIL_KEYS } from '@/constants/sortKeys';
 import { piecesOf } from '@/src/catalogue/describe';
 import { rowCaption } from '@/src/catalogue/namesakes';
 
-import { FONT_FILES } from '../../support/fontFiles';
+import { FONT_FILES, missingGlyphs } from '../../support/fontFiles';
 import { describeRealSongs, realCatalogue } from '../../support/realSongs';
 
 describeRealSongs('the text that the app shows', () => {
@@ -18,11 +16,7 @@ describeRealSongs('the text that the app shows', () => {
       (character) => character !== '\n',
     );
     expect(characters.length).toBeGreaterThan(100);
-    for (const font of FONT_FILES.map((file) => openSync(file))) {
-      expect(
-        characters.filter((character) => !font.hasGlyphForCodePoint(character.codePointAt(0))),
-      ).toEqual([]);
-    }
+    for (const file of FONT_FILES) expect(missingGlyphs(file, characters)).toEqual([]);
   });
 
   test('no two rows look the same, unless their words are the same too', () => {
