@@ -1,17 +1,22 @@
 import { expect, test } from '@playwright/test';
 
-import { appIsInstalled, button, openSong, row, screen, searchField, tab } from './support/app';
-import { APP_URL, CONTENT_URL } from './support/settings';
+import { appIsInstalled, button, row, screen, searchField, tab } from './support/app';
+import { APP_URL, CONTENT_URL, WEB_DIR } from './support/settings';
+import { serveFolder } from './support/site';
 
 test('1. Offline lyrics', async ({ page, context }) => {
-  await page.goto('/');
+  const host = await serveFolder(WEB_DIR);
+  await page.goto(host.url);
   await appIsInstalled(page);
+  // With the host and the browser's own cache gone too, only the installed app can answer.
+  host.close();
+  await (await context.newCDPSession(page)).send('Network.clearBrowserCache');
   await context.setOffline(true);
   await page.close();
 
   // A link to a song that was never opened, then the list and a search.
   const relaunched = await context.newPage();
-  await openSong(relaunched, 's0766');
+  await relaunched.goto(`${host.url}/song/s0766`);
   await expect(relaunched.getByTestId('verse')).toContainText('একলা');
   expect(await relaunched.evaluate(() => [...document.fonts].map(({ status }) => status))).toEqual([
     'loaded',
