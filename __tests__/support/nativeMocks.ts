@@ -10,7 +10,7 @@ const mockNetworkState = () => ({ isConnected: !mockSource.isOffline });
 jest.mock('@/src/content/fetchSource', () => ({ createFetchSource: () => mockSource }));
 
 // Only the native module is replaced, so that netinfo's own code, which does the polling, runs.
-jest.mock('@react-native-community/netinfo/src/internal/nativeInterface', () => ({
+jest.mock('@react-native-community/netinfo/lib/commonjs/internal/nativeInterface', () => ({
   __esModule: true,
   default: {
     configure() {},

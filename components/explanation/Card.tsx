@@ -5,6 +5,8 @@ import { XStack, YStack } from 'tamagui';
 import { CORNER, GUTTER, TOUCH_TARGET } from '@/src/ui/metrics';
 import { Text } from '@/src/ui/Text';
 
+import { StanzaVerse } from './StanzaVerse';
+
 interface CardProps extends PropsWithChildren {
   title: string;
   /** The stanza that the prose is about. */
@@ -23,11 +25,7 @@ export function Card({ title, verse, prose, children }: CardProps) {
           </Text>
           {children}
         </XStack>
-        {verse !== undefined && (
-          <Text selectable variant="verse" lang="bn" style={{ paddingBottom: 12 }}>
-            {verse.replace(/^ +/gm, '').replace(/ +/g, ' ')}
-          </Text>
-        )}
+        {verse !== undefined && <StanzaVerse text={verse} />}
       </YStack>
       <Text selectable lang="bn" style={styles.prose}>
         {prose}

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { XStack } from 'tamagui';
@@ -29,20 +29,13 @@ interface FullScreenPagesProps {
 export function FullScreenPages({ pages, position, onTurnTo, onClose }: FullScreenPagesProps) {
   const [frame, setFrame] = useState({ width: 0, height: 0 });
   const page = pages[position];
-  const layout = fitPage(frame, page?.aspectRatio ?? 1);
-  const { viewport, gesture, zoom, pan, showTopLeft } = usePageGestures(layout, (by) => turn(by));
+  const aspectRatio = page?.aspectRatio ?? 1;
+  const layout = useMemo(() => fitPage(frame, aspectRatio), [frame, aspectRatio]);
+  const paging = { position, count: pages.length, onTurnTo };
+  const { viewport, isWhole, gesture, zoom, pan, turn } = usePageGestures(layout, paging);
   const { scale, x, y } = viewport;
 
-  /** The zoom stays, and reading goes on from the new page's top left corner. */
-  function turn(by: 1 | -1) {
-    if (!pages[position + by]) return;
-    onTurnTo(position + by);
-    showTopLeft();
-  }
-
-  const sideways = (by: 1 | -1) =>
-    scale === WHOLE_PAGE.scale ? turn(by) : pan({ x: -by * KEY_PAN_DISTANCE, y: 0 });
-
+  const sideways = (by: 1 | -1) => (isWhole ? turn(by) : pan({ x: -by * KEY_PAN_DISTANCE, y: 0 }));
   useKeys({
     '+': () => zoom(zoomedIn),
     '=': () => zoom(zoomedIn),

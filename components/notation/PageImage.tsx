@@ -1,7 +1,9 @@
-import { Image } from 'expo-image';
+import { Image, type ImageLoadEventData } from 'expo-image';
 import { StyleSheet } from 'react-native';
 
 import type { NotationPage } from '@/hooks/content/useNotationFiles';
+
+const ROUNDING = 0.01;
 
 interface PageImageProps {
   page: NotationPage;
@@ -11,6 +13,12 @@ interface PageImageProps {
 }
 
 export function PageImage({ page, uri, keepsEveryPixel = false }: PageImageProps) {
+  // Android reports the rounded size that it decoded, and decodes again whenever the layout changes.
+  function onLoad({ source: { width, height } }: ImageLoadEventData) {
+    const aspectRatio = width / height;
+    if (Math.abs(aspectRatio / page.aspectRatio - 1) > ROUNDING) page.onAspectRatio(aspectRatio);
+  }
+
   return (
     <Image
       source={{ uri }}
@@ -22,7 +30,7 @@ export function PageImage({ page, uri, keepsEveryPixel = false }: PageImageProps
       contentFit="contain"
       draggable={false}
       style={StyleSheet.absoluteFill}
-      onLoad={({ source: { width, height } }) => height > 0 && page.onAspectRatio(width / height)}
+      onLoad={onLoad}
       onError={page.onUnreadable}
     />
   );

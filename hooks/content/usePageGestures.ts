@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 
 import {
@@ -15,51 +15,74 @@ const DOUBLE_TAP_SCALE = 2.5;
 const DOUBLE_TAP_SLOP = 24;
 const SWIPE_DISTANCE = 60;
 
-/** Pinch, drag and double tap on one page. While all of the page shows, a swipe turns it. */
-export function usePageGestures(layout: Layout, onTurn: (by: 1 | -1) => void) {
+interface Moves {
+  zoom(scaleFrom: (scale: number) => number, focus?: Point): void;
+  pan(by: Point): void;
+  turn(by: 1 | -1): void;
+}
+
+interface Paging {
+  position: number;
+  count: number;
+  onTurnTo(position: number): void;
+}
+
+/** Where the full-screen page lies, the moves that change that, and the gestures that make them. */
+export function usePageGestures(layout: Layout, { position, count, onTurnTo }: Paging) {
   const [asked, setAsked] = useState(WHOLE_PAGE);
-  // Confined on reading too, since turning the phone changes the frame under it.
+  // Confined on reading, since turning the phone or the page changes the layout under it.
   const viewport = confine(asked, layout);
-  const change = (next: (view: Viewport) => Viewport) =>
-    setAsked((view) => next(confine(view, layout)));
+  const isWhole = viewport.scale === WHOLE_PAGE.scale;
 
-  const zoom = (scaleFrom: (scale: number) => number, focus?: Point) =>
-    change((view) => zoomTo(view, scaleFrom(view.scale), layout, focus));
-  const pan = (by: Point) => change((view) => panBy(view, by, layout));
+  const moves = useMemo((): Moves => {
+    const change = (next: (view: Viewport) => Viewport) =>
+      setAsked((view) => next(confine(view, layout)));
+    return {
+      zoom: (scaleFrom, focus) =>
+        change((view) => zoomTo(view, scaleFrom(view.scale), layout, focus)),
+      pan: (by) => change((view) => panBy(view, by, layout)),
+      turn(by) {
+        if (position + by < 0 || position + by >= count) return;
+        onTurnTo(position + by);
+        // The zoom stays, and reading goes on from the new page's top left corner.
+        setAsked(({ scale }) => ({ scale, x: Infinity, y: Infinity }));
+      },
+    };
+  }, [layout, position, count, onTurnTo]);
 
-  const gesture = Gesture.Simultaneous(
-    Gesture.Pinch()
-      .withTestId('notation-pinch')
-      .runOnJS(true)
-      .onChange(({ scaleChange, focalX, focalY }) =>
-        zoom((scale) => scale * scaleChange, { x: focalX, y: focalY }),
-      ),
-    Gesture.Pan()
-      .withTestId('notation-pan')
-      .runOnJS(true)
-      // Otherwise Android follows the last finger alone, and a pinch drags the page.
-      .averageTouches(true)
-      .enableTrackpadTwoFingerGesture(true)
-      .onChange(({ changeX, changeY }) => pan({ x: changeX, y: changeY })),
-    Gesture.Pan()
-      .runOnJS(true)
-      .maxPointers(1)
-      .onEnd(({ translationX, translationY }, wasCompleted) => {
-        const isSwipe = Math.abs(translationX) > Math.max(SWIPE_DISTANCE, Math.abs(translationY));
-        if (wasCompleted && isSwipe && viewport.scale === WHOLE_PAGE.scale) {
-          onTurn(translationX < 0 ? 1 : -1);
-        }
-      }),
-    Gesture.Tap()
-      .runOnJS(true)
-      .numberOfTaps(2)
-      .maxDistance(DOUBLE_TAP_SLOP)
-      .onStart(({ x, y }) =>
-        zoom((scale) => (scale > WHOLE_PAGE.scale ? WHOLE_PAGE.scale : DOUBLE_TAP_SCALE), { x, y }),
-      ),
-  );
+  const gesture = useMemo(() => gestureFor(moves, isWhole), [moves, isWhole]);
+  return { viewport, isWhole, gesture, ...moves };
+}
 
-  const showTopLeft = () => setAsked(({ scale }) => ({ scale, x: Infinity, y: Infinity }));
+function gestureFor({ zoom, pan, turn }: Moves, isWhole: boolean) {
+  const pinch = Gesture.Pinch()
+    .withTestId('notation-pinch')
+    .runOnJS(true)
+    .onChange(({ scaleChange, focalX, focalY }) =>
+      zoom((scale) => scale * scaleChange, { x: focalX, y: focalY }),
+    );
 
-  return { viewport, gesture, zoom, pan, showTopLeft };
+  const drag = Gesture.Pan()
+    .withTestId('notation-drag')
+    .runOnJS(true)
+    // Otherwise Android follows the last finger alone, and a pinch drags the page.
+    .averageTouches(true)
+    .enableTrackpadTwoFingerGesture(true)
+    .onChange(({ changeX, changeY }) => pan({ x: changeX, y: changeY }));
+
+  const swipe = Gesture.Pan()
+    .runOnJS(true)
+    .maxPointers(1)
+    .onEnd(({ translationX, translationY }, wasCompleted) => {
+      const isSwipe = Math.abs(translationX) > Math.max(SWIPE_DISTANCE, Math.abs(translationY));
+      if (isWhole && isSwipe && wasCompleted) turn(translationX < 0 ? 1 : -1);
+    });
+
+  const doubleTap = Gesture.Tap()
+    .runOnJS(true)
+    .numberOfTaps(2)
+    .maxDistance(DOUBLE_TAP_SLOP)
+    .onStart(({ x, y }) => zoom(() => (isWhole ? DOUBLE_TAP_SCALE : WHOLE_PAGE.scale), { x, y }));
+
+  return Gesture.Simultaneous(pinch, drag, swipe, doubleTap);
 }

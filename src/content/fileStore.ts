@@ -22,6 +22,8 @@ export const fileStore: FileStore = {
     try {
       const draft = new File(folder, draftName);
       draft.write(bytes);
+      // On a full disk Android can write less than it was given, and not say so.
+      if (draft.size !== bytes.length) throw new Error(`There is no room for ${name}`);
       await draft.move(new File(folder, name), { overwrite: true });
     } finally {
       existing(draftName)?.delete();

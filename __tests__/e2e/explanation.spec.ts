@@ -1,0 +1,107 @@
+import { expect, test } from '@playwright/test';
+
+import { appIsInstalled, button, expectAccessible, openSong, tab } from './support/app';
+
+const SONG = 's0766';
+const SONG_WITHOUT_EXPLANATION = 's1794';
+
+// The player's elements are never in the document, so we note each one as it is made.
+test.beforeEach(({ page }) =>
+  page.addInitScript(() => {
+    window.clips = [];
+    window.Audio = class extends Audio {
+      constructor(source) {
+        super(source);
+        window.clips.push(this);
+      }
+    };
+  }),
+);
+
+/** For each clip opened so far, whether it has been decoded and is moving. */
+const sounding = (page) =>
+  page.evaluate(() => window.clips.map((clip) => !clip.paused && clip.currentTime > 0));
+const expectSounding = (page, expected) => expect.poll(() => sounding(page)).toEqual(expected);
+
+test('10. Explanation audio', async ({ page }) => {
+  await openSong(page, SONG, 'Explanation');
+  await button(page, 'Play stanza 1').click();
+  await expectSounding(page, [true]);
+  await expect(button(page, 'Pause stanza 1')).toBeVisible();
+
+  await button(page, 'Play stanza 2').click();
+  await expectSounding(page, [false, true]);
+  await expect(button(page, 'Play stanza 1')).toBeVisible();
+  await expect(button(page, 'Pause stanza 2')).toBeVisible();
+
+  await expect(page.getByRole('tabpanel').getByRole('heading')).toHaveText([
+    'Stanza 1',
+    'Stanza 2',
+    'Stanza 3',
+    'Stanza 4',
+    'Summary',
+  ]);
+  await expect(page.getByText(/model-written.*voice is synthetic/)).toBeVisible();
+  await expectAccessible(page);
+});
+
+test('a clip pauses, resumes where it was, and can be played again at its end', async ({ page }) => {
+  await openSong(page, SONG, 'Explanation');
+  await button(page, 'Play stanza 1').click();
+  await expectSounding(page, [true]);
+  await button(page, 'Pause stanza 1').click();
+  await expectSounding(page, [false]);
+  await button(page, 'Play stanza 1').click();
+  await expectSounding(page, [true]);
+
+  await page.evaluate(() => (window.clips[0].playbackRate = 16));
+  await button(page, 'Play stanza 1').click();
+  await expectSounding(page, [false, true]);
+});
+
+test('fast taps leave one clip playing, and leaving the tab stops it', async ({ page }) => {
+  await openSong(page, SONG, 'Explanation');
+  for (const stanza of [1, 2, 3, 1, 2, 3]) {
+    await page.getByRole('button', { name: `stanza ${stanza}` }).dispatchEvent('click');
+  }
+  await expect(button(page, 'Pause stanza 3')).toBeVisible();
+  await expect.poll(async () => (await sounding(page)).filter(Boolean)).toEqual([true]);
+
+  await tab(page, 'Lyrics').click();
+  await expect.poll(() => sounding(page)).not.toContain(true);
+});
+
+test('what was fetched works offline after a reload; another clip does not', async ({ page, context }) => {
+  await openSong(page, SONG, 'Explanation');
+  await button(page, 'Play stanza 1').click();
+  await expectSounding(page, [true]);
+  await appIsInstalled(page);
+
+  await context.setOffline(true);
+  await openSong(page, SONG, 'Explanation');
+  await button(page, 'Play stanza 1').click();
+  await expectSounding(page, [true]);
+  await button(page, 'Play stanza 2').click();
+  await expect(page.getByText('Audio unavailable')).toBeVisible();
+  await expectSounding(page, [false]);
+});
+
+test('a clip that cannot be decoded shows the toast, and is fetched again', async ({ page }) => {
+  const headers = { 'Access-Control-Allow-Origin': '*' };
+  await page.route(/\.mp3/, (route) => route.fulfill({ body: 'ID3 junk', headers }), { times: 1 });
+  await openSong(page, SONG, 'Explanation');
+  await button(page, 'Play stanza 1').click();
+  await expect(page.getByText('Audio unavailable')).toBeVisible();
+  await button(page, 'Play stanza 1').click();
+  await expectSounding(page, [false, true]);
+});
+
+test('offline it asks for a connection, and then the host says there is none', async ({ page, context }) => {
+  await openSong(page, SONG_WITHOUT_EXPLANATION);
+  await context.setOffline(true);
+  await tab(page, 'Explanation').click();
+  await expect(page.getByText('Explanation needs an internet connection')).toBeVisible();
+  await context.setOffline(false);
+  await expect(page.getByText('Explanation not yet available')).toBeVisible();
+  await expectAccessible(page);
+});

@@ -1,0 +1,140 @@
+import { setAudioModeAsync } from 'expo-audio';
+import { File } from 'expo-file-system';
+import { router } from 'expo-router';
+import { act, screen } from 'expo-router/testing-library';
+
+import { audioPlayers, contentHost } from '../support/nativeMocks';
+import { press, settle } from '../support/renderApp';
+import { expectText, goOnline, renderSongTab, SONG } from '../support/renderSongTab';
+
+/** What is sounding now. Each sample clip holds its own name. */
+const sounding = () =>
+  audioPlayers
+    .filter((player) => !player.paused)
+    .map((player) => new File(player.uri).textSync().replace('ID3', ''));
+
+const expectButton = (name) => expect(screen.getByRole('button', { name })).toBeOnTheScreen();
+const report = (status) => act(() => audioPlayers.at(-1).emitStatus(status));
+
+async function renderExplanation(options) {
+  contentHost.publishExplanation(SONG, options);
+  await renderSongTab('Explanation');
+}
+
+test('10. Explanation audio', async () => {
+  await renderExplanation();
+  await press('button', 'Play stanza 1');
+  expect(sounding()).toEqual(['stanza 1']);
+  expect(setAudioModeAsync).toHaveBeenCalledWith(
+    expect.objectContaining({ playsInSilentMode: true }),
+  );
+
+  await press('button', 'Play stanza 2');
+  expect(sounding()).toEqual(['stanza 2']);
+  expect(audioPlayers[0].isReleased).toBe(true);
+  expectButton('Play stanza 1');
+  expectButton('Pause stanza 2');
+
+  const texts = screen.getAllByText(/^(Stanza \d|Summary)$|ভিজল|কদমতলায়|ব্যাখ্যা|সারকথা/);
+  const inOrder = ['Stanza 1', 'ভিজল', 'প্রথম', 'Stanza 2', 'কদম', 'দ্বিতী', 'Summary', 'সারকথা'];
+  expect(texts.map(({ props }) => props.children)).toEqual(
+    inOrder.map((words) => expect.stringContaining(words)),
+  );
+});
+
+test('a clip pauses and resumes, counts down, and follows a pause by the system', async () => {
+  await renderExplanation();
+  await press('button', 'Play stanza 1');
+  await press('button', 'Pause stanza 1');
+  expect(sounding()).toEqual([]);
+  await press('button', 'Play stanza 1');
+  expect(audioPlayers).toHaveLength(1);
+
+  Object.assign(audioPlayers[0], { currentTime: 4, paused: true });
+  report({});
+  expectText('Play 0:05');
+  report({ didJustFinish: true });
+  expect(screen.getAllByText('Play 0:09')).toHaveLength(2);
+});
+
+test('of fast taps on a slow network, only the last plays', async () => {
+  await renderExplanation();
+  const release = contentHost.delay();
+  await press('button', 'Play stanza 2');
+  await press('button', 'Play stanza 1');
+  await press('button', 'Cancel stanza 1');
+  await press('button', 'Play stanza 1');
+  await press('button', 'Play stanza 2');
+  release();
+  await settle();
+  expect(sounding()).toEqual(['stanza 2']);
+  expect(audioPlayers).toHaveLength(1);
+  expect(screen.queryByText('Audio unavailable')).toBeNull();
+});
+
+test.each([
+  ['the tab', () => press('tab', 'Lyrics')],
+  ['the screen', () => act(async () => router.push('/song/sample01'))],
+])('leaving %s stops the clip', async (_place, leave) => {
+  await renderExplanation();
+  await press('button', 'Play stanza 1');
+  await leave();
+  await settle();
+  expect(audioPlayers).toMatchObject([{ paused: true, isReleased: true }]);
+});
+
+test('a clip that arrives after its tab was left never plays', async () => {
+  await renderExplanation();
+  const release = contentHost.delay();
+  await press('button', 'Play stanza 1');
+  await press('tab', 'Lyrics');
+  release();
+  await settle();
+  expect(audioPlayers).toEqual([]);
+});
+
+test('a clip that the player rejects shows the toast', async () => {
+  await renderExplanation();
+  await press('button', 'Play stanza 1');
+  report({ error: 'Source error' });
+  await settle();
+  expectText('Audio unavailable');
+  expectButton('Play stanza 1');
+});
+
+test('offline, the text and a clip that was heard still work; another clip fails', async () => {
+  await renderExplanation();
+  await press('button', 'Play stanza 1');
+  await press('tab', 'Lyrics');
+  await goOnline(false);
+  await press('tab', 'Explanation');
+  await press('button', 'Play stanza 1');
+  expect(sounding()).toEqual(['stanza 1']);
+
+  await press('button', 'Play stanza 2');
+  expectText('Audio unavailable');
+  expect(sounding()).toEqual([]);
+});
+
+test('tells offline from failed from not yet written', async () => {
+  const mend = contentHost.fail('.json');
+  await goOnline(false);
+  await renderSongTab('Explanation');
+  expectText('Explanation needs an internet connection');
+  await goOnline(true);
+  expectText('Could not load explanation');
+  mend();
+  await press('button', 'Retry');
+  expectText('Explanation not yet available');
+});
+
+test.each([
+  [{}, ['This text is model-written (by an AI) and may hold mistakes. The voice is synthetic.']],
+  [{ modelWritten: false }, ['The voice is synthetic.']],
+  [{ modelWritten: undefined, syntheticVoice: false }, []],
+])('says who wrote and who speaks as the record has it: %j', async (options, notes) => {
+  await renderExplanation(options);
+  expectText('Summary');
+  const shown = screen.queryAllByText(/model-written \(|synthetic/);
+  expect(shown.map(({ props }) => props.children)).toEqual(notes);
+});
