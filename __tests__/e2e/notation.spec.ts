@@ -6,7 +6,7 @@ import { pinch, touch } from './support/touch';
 
 const SONG = 's0024';
 const LONG_SONG = 's0215';
-const SONG_WITH_PDF = 's0186';
+const SONG_WITH_PDF = 's0187';
 const SONG_WITHOUT_NOTATION = 's0764';
 const OFFLINE = 'Notation needs an internet connection';
 

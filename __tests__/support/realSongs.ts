@@ -28,14 +28,17 @@ export function realCatalogue(): Catalogue {
   return catalogue;
 }
 
-/** Without the real songs, the tests are skipped with a warning, and in CI they fail. */
-export function describeRealSongs(name: string, defineTests: () => void) {
-  if (localSources) {
+/** When what they need is missing, the tests are skipped with a warning, and in CI they fail. */
+export function describeWhen(canRun: boolean, whyNot: string, name: string, defineTests: () => void) {
+  if (canRun) {
     describe(name, defineTests);
   } else if (process.env.CI) {
-    test(name, () => void sourcesDir());
+    test(name, () => Promise.reject(new Error(`Cannot run: ${whyNot}.`)));
   } else {
-    process.stderr.write(`\nSKIPPED "${name}": ${NO_SONGS}.\n`);
+    process.stderr.write(`\nSKIPPED "${name}": ${whyNot}.\n`);
     test.skip(name, () => {});
   }
 }
+
+export const describeRealSongs = (name: string, defineTests: () => void) =>
+  describeWhen(!!localSources, NO_SONGS, name, defineTests);
