@@ -45,7 +45,9 @@ test('10. Explanation audio', async ({ page }) => {
   await expectAccessible(page);
 });
 
-test('a clip pauses, resumes where it was, and can be played again at its end', async ({ page }) => {
+test('a clip pauses, resumes where it was, and can be played again at its end', async ({
+  page,
+}) => {
   await openSong(page, SONG, 'Explanation');
   await button(page, 'Play stanza 1').click();
   await expectSounding(page, [true]);
@@ -71,7 +73,10 @@ test('fast taps leave one clip playing, and leaving the tab stops it', async ({ 
   await expect.poll(() => sounding(page)).not.toContain(true);
 });
 
-test('what was fetched works offline after a reload; another clip does not', async ({ page, context }) => {
+test('what was fetched works offline after a reload; another clip does not', async ({
+  page,
+  context,
+}) => {
   await openSong(page, SONG, 'Explanation');
   await button(page, 'Play stanza 1').click();
   await expectSounding(page, [true]);
@@ -96,7 +101,10 @@ test('a clip that cannot be decoded shows the toast, and is fetched again', asyn
   await expectSounding(page, [false, true]);
 });
 
-test('offline it asks for a connection, and then the host says there is none', async ({ page, context }) => {
+test('offline it asks for a connection, and then the host says there is none', async ({
+  page,
+  context,
+}) => {
   await openSong(page, SONG_WITHOUT_EXPLANATION);
   await context.setOffline(true);
   await tab(page, 'Explanation').click();

@@ -111,7 +111,10 @@ test('full screen zooms, pans and turns pages without a pinch', async ({ page })
   await expectDrawn(pageImage(fullScreen(page), 2));
   await button(page, 'Previous page').click();
   await expectDrawn(pageImage(fullScreen(page), 1));
-  await touch(page, [{ x: 300, y: 340 }, { x: 60, y: 340 }]);
+  await touch(page, [
+    { x: 300, y: 340 },
+    { x: 60, y: 340 },
+  ]);
   await expectDrawn(pageImage(fullScreen(page), 2));
 
   await page.keyboard.press('Escape');
@@ -130,7 +133,9 @@ test('the list zooms without losing the place, and full screen opens there', asy
 
   await button(page, 'Zoom in').click();
   await expect.poll(async () => (await second.boundingBox()).width).toBe(before.width * 1.5);
-  await expect.poll(async () => Math.abs((await second.boundingBox()).y - before.y)).toBeLessThan(10);
+  await expect
+    .poll(async () => Math.abs((await second.boundingBox()).y - before.y))
+    .toBeLessThan(10);
   await button(page, 'Full screen').click();
   await expectDrawn(pageImage(fullScreen(page), 2));
 });

@@ -68,7 +68,11 @@ test('7. Full-screen zoom', async () => {
   expectPage(2, 0, 0);
   await pinch(9);
   expectPage(5, 0, 0);
-  await gesture('notation-drag', { translationX: 0, translationY: 0 }, { translationX: -120, translationY: 80 });
+  await gesture(
+    'notation-drag',
+    { translationX: 0, translationY: 0 },
+    { translationX: -120, translationY: 80 },
+  );
   expectPage(5, -120, 80);
 
   const modal = screen.UNSAFE_getByType(Modal);

@@ -15,12 +15,15 @@ export const hasQuerySets = existsSync(QUERIES_DIR);
 /** `right` lists every right answer, and is empty for a query that must match nothing. */
 export function readQuerySet(name) {
   const options = { columns: true, delimiter: '\t', quote: false, bom: true };
-  return parse(readFileSync(path.join(QUERIES_DIR, `${name}.tsv`)), options).map(({ query, right }) => ({
-    query,
-    right: right.split(' ').filter(Boolean),
-  }));
+  return parse(readFileSync(path.join(QUERIES_DIR, `${name}.tsv`)), options).map(
+    ({ query, right }) => ({
+      query,
+      right: right.split(' ').filter(Boolean),
+    }),
+  );
 }
 
 /** The share of `rows` whose right song is among the first `count` of its answer. */
 export const shareFound = (rows, answers, count) =>
-  rows.filter(({ right }, at) => answers[at].slice(0, count).some((id) => right.includes(id))).length / rows.length;
+  rows.filter(({ right }, at) => answers[at].slice(0, count).some((id) => right.includes(id)))
+    .length / rows.length;

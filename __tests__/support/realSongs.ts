@@ -29,7 +29,12 @@ export function realCatalogue(): Catalogue {
 }
 
 /** When what they need is missing, the tests are skipped with a warning, and in CI they fail. */
-export function describeWhen(canRun: boolean, whyNot: string, name: string, defineTests: () => void) {
+export function describeWhen(
+  canRun: boolean,
+  whyNot: string,
+  name: string,
+  defineTests: () => void,
+) {
   if (canRun) {
     describe(name, defineTests);
   } else if (process.env.CI) {

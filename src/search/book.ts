@@ -1,6 +1,6 @@
 import { FIRST_GAP_CODE, type StoredSearchIndex } from './buildIndex';
 
-/** The stored index, opened. Nothing in it is copied but the short list of gaps. */
+/** The stored index, opened. Its long strings are used as they are. */
 export interface Book {
   readonly skeleton: string;
   readonly gaps: string;
@@ -8,22 +8,32 @@ export interface Book {
   readonly gapSounds: readonly string[];
   /** Song `n` has passage `2n`, its first line, and passage `2n + 1`, its lyrics. */
   readonly passages: readonly number[];
+  /** The passage at the start of each block of units, from which any unit's is a step or two. */
+  readonly passageByBlock: readonly number[];
 }
+
+const BLOCK_BITS = 7;
 
 export function openBook({ skeleton, gaps, gapSounds, passages }: StoredSearchIndex): Book {
   const unusedCodes = ','.repeat(FIRST_GAP_CODE);
-  return { skeleton, gaps, passages, gapSounds: (unusedCodes + gapSounds).split(',') };
+  const passageByBlock: number[] = [];
+  for (let unit = 0, passage = 0; unit < skeleton.length; unit += 1 << BLOCK_BITS) {
+    while (passages[passage + 1]! <= unit) passage++;
+    passageByBlock.push(passage);
+  }
+  return {
+    skeleton,
+    gaps,
+    passages,
+    passageByBlock,
+    gapSounds: (unusedCodes + gapSounds).split(','),
+  };
 }
 
-export function passageAt({ passages }: Book, unit: number): number {
-  let low = 0;
-  let high = passages.length - 1;
-  while (high - low > 1) {
-    const middle = (low + high) >> 1;
-    if (passages[middle]! <= unit) low = middle;
-    else high = middle;
-  }
-  return low;
+export function passageAt({ passages, passageByBlock }: Book, unit: number): number {
+  let passage = passageByBlock[unit >> BLOCK_BITS]!;
+  while (passages[passage + 1]! <= unit) passage++;
+  return passage;
 }
 
 export function gapAt(book: Book, unit: number): string {

@@ -14,6 +14,8 @@ export interface Candidate {
 /** Each seed is one pass over the skeleton, which takes most of a millisecond on Hermes. */
 const MAX_SEEDS = 4;
 const MAX_SEED_COST = 6;
+/** Two consonants are found so often that the vowel between them must be nearly right. */
+const MAX_SHORT_SEED_COST = 3;
 /** How far a candidate's promise may fall below the best. */
 const PROMISE_MARGIN = 22;
 
@@ -57,13 +59,17 @@ function seedCost(book: Book, pattern: Pattern, offset: number, unit: number, le
 
 /** The most promising place in each song that has a seed of the pattern, best first. */
 export function findCandidates(book: Book, pattern: Pattern, seedLength: number): Candidate[] {
-  const { skeleton } = book;
+  const { skeleton, gaps } = book;
+  const limit = seedLength < 3 ? MAX_SHORT_SEED_COST : MAX_SEED_COST;
   const bySong = new Map<number, Candidate>();
   let floor = 0;
   for (const offset of spread(pattern.skeleton.length - seedLength, MAX_SEEDS)) {
     const seed = pattern.skeleton.slice(offset, offset + seedLength);
+    // The seed's first gap alone rules out most places, and is looked up without a call.
+    const probeCosts = pattern.gaps[offset + 1]!.known;
     for (let unit = skeleton.indexOf(seed); unit >= 0; unit = skeleton.indexOf(seed, unit + 1)) {
-      if (seedCost(book, pattern, offset, unit, seedLength) > MAX_SEED_COST) continue;
+      if (probeCosts[gaps.charCodeAt(unit)]! > limit + 1) continue;
+      if (seedCost(book, pattern, offset, unit, seedLength) > limit) continue;
       const promise = walk(book, pattern, offset, unit, 1) + walk(book, pattern, offset, unit, -1);
       if (promise < floor) continue;
       floor = Math.max(floor, promise - PROMISE_MARGIN);

@@ -15,6 +15,7 @@ const CLOSE = 3;
 const OTHER_VOWEL_SIGNS = 8;
 /** About the consonants of a short line: too many to match by chance. */
 const LINE_LENGTH = 9;
+const PHRASE_LENGTH = 7;
 const VOWEL_SIGN = /[\u09BE-\u09CC]/;
 
 const WORD_EDGES: Edges = { start: 4, end: 3 };
@@ -31,9 +32,12 @@ export function findBySound(
     readingsOf(sounds, respellings).map((reading) => make(reading, edges));
   const sounds = wordSounds.join(' ');
   const patterns = patternsOf(sounds, PHRASE_EDGES);
-  for (const pattern of patterns) findExact(matches, pattern, costLimit(matches, tolerance));
-
   let plainest = patterns[0]!;
+  // One Bengali syllable needs only the pass that leaves its vowel sign open.
+  if (isLatin || plainest.skeleton.length !== 1) {
+    for (const pattern of patterns) findExact(matches, pattern, costLimit(matches, tolerance));
+  }
+
   if (!isLatin && plainest.skeleton) {
     const unsigned = make(withAnyVowelSigns(sounds), PHRASE_EDGES);
     findExact(matches, unsigned, PHRASE_EDGES.start + PHRASE_EDGES.end, OTHER_VOWEL_SIGNS);
@@ -44,8 +48,11 @@ export function findBySound(
   }
 
   if (matches.lowestCost > CLOSE) findApproximate(matches, plainest, costLimit(matches, tolerance));
-  const words = wordSounds.filter(skeletonOf).map((word) => patternsOf(word, WORD_EDGES));
-  findReordered(matches, words, tolerance);
+  // A few short words may stand in this order in some other song by chance. A phrase does not.
+  if (matches.lowestCost > CLOSE || plainest.skeleton.length < PHRASE_LENGTH) {
+    const words = wordSounds.filter(skeletonOf).map((word) => patternsOf(word, WORD_EDGES));
+    findReordered(matches, words, tolerance);
+  }
   if (matches.lowestCost > 2 * TYPO) findVerse(matches, wordSounds, make);
 
   // A word too many at one end, as in a title followed by "lyrics".

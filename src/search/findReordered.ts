@@ -14,6 +14,12 @@ const MAX_STRAYS = 8;
 /** A misspelt word is looked for only beside this many consonants that are right. */
 const MIN_SUPPORT = 5;
 const MAX_MISSPELT_CHECKS = 20;
+/** A shorter word is found everywhere, so it anchors only where it is whole and spelt as usual. */
+const RARE_LENGTH = 3;
+const MAX_COMMON_WORD_COST = 2;
+/** With more places than this, it pays to look for a rarer word. */
+const MANY_PLACES = 300;
+const MAX_ANCHORS_TRIED = 3;
 
 const lengthOf = (word: Word) => word[0]!.skeleton.length;
 const overlaps = (taken: readonly Stretch[], { from, to }: Stretch) =>
@@ -45,43 +51,68 @@ function addIfClose(matches: Matches, stretches: Stretch[], tolerance: number) {
   if (cost <= tolerance) addSoundMatch(matches, stretches, cost, OUT_OF_ORDER);
 }
 
-/** Looks for the other words around every place that has `anchor`. */
-function findAround(matches: Matches, anchor: Word, others: readonly Word[], tolerance: number) {
+/** A word with every place that has it. */
+interface Anchor {
+  readonly word: Word;
+  readonly places: readonly Stretch[];
+}
+
+function anchorOf(book: Book, word: Word): Anchor {
+  const limit = lengthOf(word) < RARE_LENGTH ? MAX_COMMON_WORD_COST : MAX_WORD_COST;
+  const places = word.flatMap((pattern) =>
+    exactStretches(book, pattern, 0, book.gaps.length, limit),
+  );
+  return { word, places };
+}
+
+/** Looks for the other words around every place of the anchor. */
+function findAround(matches: Matches, anchor: Anchor, words: readonly Word[], tolerance: number) {
   const { book } = matches;
+  const others = words.filter((word) => word !== anchor.word);
   const reach = others.reduce((sum, word) => sum + lengthOf(word), MAX_STRAYS);
   const allowsTypo = others.length > 1 && costLimit(matches, tolerance) >= OUT_OF_ORDER + TYPO;
   let checksLeft = allowsTypo ? MAX_MISSPELT_CHECKS : 0;
 
-  for (const pattern of anchor) {
-    for (const found of exactStretches(book, pattern, 0, book.gaps.length, MAX_WORD_COST)) {
-      const { first, last } = withinPassage(book, found.to, found.from - reach, found.to + reach);
-      const stretches = [found];
-      const missing: Word[] = [];
-      for (let at = 0; at < others.length && missing.length <= (checksLeft ? 1 : 0); at++) {
-        const stretch = placeWord(book, others[at]!, first, last, stretches);
-        if (stretch) stretches.push(stretch);
-        else missing.push(others[at]!);
-      }
-      if (missing.length === 1 && checksLeft > 0) {
-        const support = reach - MAX_STRAYS + lengthOf(anchor) - lengthOf(missing[0]!);
-        if (support < MIN_SUPPORT) continue;
-        checksLeft--;
-        const stretch = closestStretch(book, missing[0]![0]!, first, last);
-        if (stretch.cost <= TYPO + 2 && stretch.to > stretch.from && !overlaps(stretches, stretch))
-          stretches.push(stretch);
-      }
-      if (stretches.length > others.length) addIfClose(matches, stretches, tolerance);
+  for (const found of anchor.places) {
+    const { first, last } = withinPassage(book, found.to, found.from - reach, found.to + reach);
+    const stretches = [found];
+    const missing: Word[] = [];
+    for (let at = 0; at < others.length && missing.length <= (checksLeft ? 1 : 0); at++) {
+      const stretch = placeWord(book, others[at]!, first, last, stretches);
+      if (stretch) stretches.push(stretch);
+      else missing.push(others[at]!);
     }
+    if (missing.length === 1 && checksLeft > 0) {
+      const support = reach - MAX_STRAYS + lengthOf(anchor.word) - lengthOf(missing[0]!);
+      if (support < MIN_SUPPORT) continue;
+      checksLeft--;
+      const stretch = closestStretch(book, missing[0]![0]!, first, last);
+      if (stretch.cost <= TYPO + 2 && stretch.to > stretch.from && !overlaps(stretches, stretch))
+        stretches.push(stretch);
+    }
+    if (stretches.length > others.length) addIfClose(matches, stretches, tolerance);
   }
 }
 
 /** Finds songs that have all the words close together, in any order. One may be misspelt. */
-export function findReordered(matches: Matches, words: readonly Word[], tolerance: number) {
-  if (words.length < 2 || words.length > MAX_WORDS) return;
-  const [longest, second, ...rest] = [...words].sort((a, b) => lengthOf(b) - lengthOf(a));
-  findAround(matches, longest!, [second!, ...rest], tolerance);
-  // The longest word is the rarest and so the quickest anchor, unless it is the misspelt one.
-  if (rest.length > 0 && matches.lowestCost > OUT_OF_ORDER + TYPO) {
-    findAround(matches, second!, [longest!, ...rest], tolerance);
+export function findReordered(matches: Matches, typed: readonly Word[], tolerance: number) {
+  if (typed.length < 2 || typed.length > MAX_WORDS) return;
+  const words = [...typed].sort((a, b) => lengthOf(b) - lengthOf(a));
+  // A word of one consonant is slow to list, so it anchors only when nothing else has helped.
+  const longer = words.filter((word) => lengthOf(word) > 1).slice(0, MAX_ANCHORS_TRIED);
+  const untried =
+    longer.length > 0 || matches.lowestCost < OUT_OF_ORDER ? longer : words.slice(0, 1);
+  const anchors: Anchor[] = [];
+
+  function searchFromRarest() {
+    while (untried.length > 0 && anchors.every(({ places }) => places.length > MANY_PLACES)) {
+      anchors.push(anchorOf(matches.book, untried.shift()!));
+    }
+    const rarest = anchors.sort((a, b) => a.places.length - b.places.length).shift();
+    if (rarest) findAround(matches, rarest, words, tolerance);
   }
+
+  searchFromRarest();
+  // The rarest word may be so because it is the misspelt one.
+  if (words.length > 2 && matches.lowestCost > OUT_OF_ORDER + TYPO) searchFromRarest();
 }

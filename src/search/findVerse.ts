@@ -48,7 +48,7 @@ export function findVerse(matches: Matches, wordSounds: readonly string[], make:
     const first = book.passages[2 * song + 1]!;
     const last = book.passages[2 * song + 2]! - 1;
     const stretches = phrases.flatMap((phrase) =>
-      exactStretches(book, phrase, first, last, MAX_PHRASE_COST).slice(0, 1),
+      exactStretches(book, phrase, first, last, MAX_PHRASE_COST, 1),
     );
     if (stretches.length < Math.max(MIN_PHRASES - 1, MIN_SHARE_FOUND * phrases.length)) continue;
     const missed = phrases.length - stretches.length;

@@ -60,7 +60,9 @@ export function gapCost(book: Book, gap: PatternGap, unit: number): number {
 export function patternCost(book: Book, { gaps }: Pattern, from: number, limit: number): number {
   let cost = 0;
   for (let at = 0; at < gaps.length && cost <= limit; at++) {
-    cost += gapCost(book, gaps[at]!, from + at);
+    // `gapCost`, without the call when the answer is known: this is the hottest loop.
+    const known = gaps[at]!.known[book.gaps.charCodeAt(from + at)]!;
+    cost += known === 0 ? gapCost(book, gaps[at]!, from + at) : known - 1;
   }
   return cost;
 }

@@ -12,22 +12,49 @@ export interface Stretch {
   readonly cost: number;
 }
 
-/** Every place between two units that has the pattern's consonants and costs `limit` or less. */
+/**
+ * Visits each place between two units that has the pattern's consonants and costs `limit` or less.
+ * `visit` returns the unit to go on from.
+ */
+export function scanExact(
+  book: Book,
+  pattern: Pattern,
+  first: number,
+  last: number,
+  limit: number,
+  visit: (stretch: Stretch) => number,
+) {
+  const { gaps } = book;
+  const wanted = pattern.skeleton;
+  const within = book.skeleton.slice(first + 1, last + 1);
+  // Most places fail on the first gap that the query spells out, which is looked up without a call.
+  const probe = wanted.length < 2 && pattern.gaps[0]!.sounds ? 0 : Math.min(1, wanted.length);
+  const probeCosts = pattern.gaps[probe]!.known;
+  let at = within.indexOf(wanted);
+  while (at >= 0 && at < within.length) {
+    const from = first + at++;
+    if (probeCosts[gaps.charCodeAt(from + probe)]! <= limit + 1) {
+      const cost = patternCost(book, pattern, from, limit);
+      if (cost <= limit) at = visit({ pattern, from, to: from + wanted.length, cost }) - first;
+    }
+    // A pattern of vowels alone lies inside one gap, so every unit is a candidate.
+    if (wanted) at = within.indexOf(wanted, at);
+  }
+}
+
+/** The first `most` of the places that `scanExact` visits. */
 export function exactStretches(
   book: Book,
   pattern: Pattern,
   first: number,
   last: number,
   limit: number,
+  most = Infinity,
 ): Stretch[] {
-  const wanted = pattern.skeleton;
-  const within = book.skeleton.slice(first + 1, last + 1);
   const stretches: Stretch[] = [];
-  for (let at = within.indexOf(wanted); at >= 0; at = within.indexOf(wanted, at + 1)) {
-    const from = first + at;
-    const cost = patternCost(book, pattern, from, limit);
-    if (cost <= limit) stretches.push({ pattern, from, to: from + wanted.length, cost });
-  }
+  scanExact(book, pattern, first, last, limit, (stretch) =>
+    stretches.push(stretch) < most ? stretch.from + 1 : last,
+  );
   return stretches;
 }
 

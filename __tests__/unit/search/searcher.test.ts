@@ -15,24 +15,39 @@ const songs = [
   const [firstLine] = lyrics.split('\n');
   return { firstLine, lyrics, latinFirstLine: romanise(firstLine), transliteration: null };
 });
-const { search } = openSearcher(JSON.parse(JSON.stringify(buildSearchIndex(songs, romanise))), songs);
+const { search } = openSearcher(
+  JSON.parse(JSON.stringify(buildSearchIndex(songs, romanise))),
+  songs,
+);
 
 const highlighted = (query, position) =>
-  search(query).snippet(position).parts.map(({ text, matched }) => (matched ? `[${text}]` : text)).join('');
+  search(query)
+    .snippet(position)
+    .parts.map(({ text, matched }) => (matched ? `[${text}]` : text))
+    .join('');
 
 test('closeness ranks first, then the opening, the rest of the first line and the lyrics', () => {
   expect(search('নদীর জলে').positions).toEqual([2, 1, 0, 3]);
   expect(search('nodir jole').positions.slice(0, 3)).toEqual([2, 1, 0]);
 });
 
-test.each(['shalbone khonik', 'SĀLBANE KṢAṆIK', 'saalbonekhanik', 'সালবনে খনিক', 'শালবনে khonik', 'khonik shalbone', 'shalbone khomik haowa', 'shalbone kho'])(
-  '"%s" finds its song alone',
-  (query) => expect(search(query).positions).toEqual([2]),
-);
+test.each([
+  'shalbone khonik',
+  'SĀLBANE KṢAṆIK',
+  'saalbonekhanik',
+  'সালবনে খনিক',
+  'শালবনে khonik',
+  'khonik shalbone',
+  'shalbone khomik haowa',
+  'shalbone kho',
+])('"%s" finds its song alone', (query) => expect(search(query).positions).toEqual([2]));
 
-test.each(['', '  ', 'া', '\u200c', '.*', '(', '\\', '🎵', 'qqqqzzzz', 'ক'.repeat(100_000)])('query %# matches nothing', (query) => {
-  expect(search(query).positions).toEqual([]);
-});
+test.each(['', '  ', 'া', '\u200c', '.*', '(', '\\', '🎵', 'qqqqzzzz', 'ক'.repeat(100_000)])(
+  'query %# matches nothing',
+  (query) => {
+    expect(search(query).positions).toEqual([]);
+  },
+);
 
 test('a match in the lyrics gives its line with whole words marked; one in the first line gives none', () => {
   expect(highlighted('বিক', 0)).toBe('বনের ধারে নদীর জলে, [বিকাল] নামে॥');
@@ -42,18 +57,27 @@ test('a match in the lyrics gives its line with whole words marked; one in the f
 });
 
 test('a query with any Latin letter is Latin', () => {
-  expect(['নদীর', 'nodir', 'নদীর jole'].map((query) => search(query).isLatin)).toEqual([false, true, true]);
+  expect(['নদীর', 'nodir', 'নদীর jole'].map((query) => search(query).isLatin)).toEqual([
+    false,
+    true,
+    true,
+  ]);
 });
 
 test('Unicode form, case, joiners and stray spaces never change the answer', () => {
   const words = songs.flatMap(({ lyrics }) => `${lyrics} ${romanise(lyrics)}`.split(/\s+/));
   const noise = fc.constantFrom(' ', '  ', '\u00a0', '\r\n', '\u200c ', ', ', ' \ufeff');
   fc.assert(
-    fc.property(fc.nat(words.length - 3), noise, fc.constantFrom('NFC', 'NFD'), (start, gap, form) => {
-      const phrase = words.slice(start, start + 3);
-      const messy = ` ${phrase.join(gap)} `.toUpperCase().normalize(form);
-      expect(search(messy).positions).toEqual(search(phrase.join(' ')).positions);
-    }),
+    fc.property(
+      fc.nat(words.length - 3),
+      noise,
+      fc.constantFrom('NFC', 'NFD'),
+      (start, gap, form) => {
+        const phrase = words.slice(start, start + 3);
+        const messy = ` ${phrase.join(gap)} `.toUpperCase().normalize(form);
+        expect(search(messy).positions).toEqual(search(phrase.join(' ')).positions);
+      },
+    ),
     { seed: 1861 },
   );
 });

@@ -35,5 +35,5 @@ export const SongRecordSchema = v.strictObject({
   hasNotation: v.boolean(),
   hasPdf: v.boolean(),
   hasExplanation: v.boolean(),
-  bookRank: between(0, 9999),
+  bookRank: between(0, Infinity),
 }) satisfies v.GenericSchema<SongRecord>;
