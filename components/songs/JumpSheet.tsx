@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { StyleSheet } from 'react-native';
 import { XStack } from 'tamagui';
 
@@ -13,6 +14,9 @@ import { usePalette } from '@/src/ui/usePalette';
 
 import { groupLabel } from './GroupHeader';
 
+/** More than fill the sheet. The other few hundred ragas follow once it is open. */
+const FIRST_GROUPS = 60;
+
 interface JumpSheetProps {
   list: SongListModel;
   onJump: (group: SongGroup) => void;
@@ -21,11 +25,12 @@ interface JumpSheetProps {
 
 export function JumpSheet({ list, onJump, onClose }: JumpSheetProps) {
   const { wash } = usePalette();
+  const shownCount = useDeferredValue(Infinity, FIRST_GROUPS);
   const isAlphabet = list.sortKey === 'firstLine';
   return (
     <Sheet title="Jump to" onClose={onClose}>
       <XStack flexWrap="wrap" gap={6} paddingHorizontal={GUTTER}>
-        {list.groups?.map((group) => {
+        {list.groups?.slice(0, shownCount).map((group) => {
           const label = groupLabel(list.sortKey, group);
           return (
             <Pressable
