@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createMemoryStore } from '@/__tests__/support/contentFakes';
 import { createCache } from '@/src/content/cache';
@@ -35,7 +35,7 @@ it('behaves as a list in order of use, through restarts, full disks and lost fil
       let cache = createCache(store, LIMIT);
       const model = new Map();
       const modelSize = () => [...model.values()].join('').length;
-      const use = (key, value) => {
+      const markUsed = (key, value) => {
         model.delete(key);
         model.set(key, value);
       };
@@ -43,12 +43,12 @@ it('behaves as a list in order of use, through restarts, full disks and lost fil
       const actions = {
         async put({ url, text }) {
           await cache.put(url, fileOf(text));
-          use(url, text);
+          markUsed(url, text);
           while (modelSize() > LIMIT) model.delete(model.keys().next().value);
         },
         async get({ url }) {
           expect(await textIn(cache, url)).toBe(model.get(url) ?? null);
-          if (model.has(url)) use(url, model.get(url));
+          if (model.has(url)) markUsed(url, model.get(url));
         },
         async putOnFullDisk({ url, text, indexOnly }) {
           store.isFull = (name) => !indexOnly || name === INDEX;

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { fitPage, panBy, WHOLE_PAGE, zoomedIn, zoomedOut, zoomTo } from '@/src/content/viewport';
 

@@ -25,7 +25,7 @@ export const PROJECT_INPUTS = [
 ];
 
 /** One line for each file at or under `entry`. Any write, even one that is backdated, changes it. */
-export function describeFiles(entry: string): string {
+function describeFiles(entry: string): string {
   const stats = statSync(entry, { throwIfNoEntry: false });
   if (!stats?.isDirectory()) return `${entry} ${stats?.size} ${stats?.ctimeMs}\n`;
   return readdirSync(entry)

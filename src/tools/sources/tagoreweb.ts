@@ -45,7 +45,7 @@ function splitDetails(details: string): Record<Detail, string> {
 
 const Row = v.object({ lyrics: v.string(), details: v.string(), category: v.string() });
 
-export const tagorewebFile = (sourcesDir: string) =>
+const tagorewebFile = (sourcesDir: string) =>
   path.join(sourcesDir, 'tagoreweb', 'scraped_song_details.csv');
 
 export function readTagoreweb(sourcesDir: string): TagorewebSong[] {
